@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { recordSchema } from './record';
+
+/** Limits on one push or one pulled page. Bodies are measured in UTF-8 bytes. */
+export const MAX_BATCH_RECORDS = 500;
+export const MAX_BATCH_BYTES = 1024 * 1024;
+export const MAX_BODY_BYTES = 256 * 1024;
+
+const markSchema = z.string().max(512);
+
+/** Records stay unchecked here, so that one bad record is rejected alone. */
+export const pushRequestSchema = z.object({
+  mark: markSchema.nullish(),
+  records: z.array(z.unknown()),
+});
+
+export const pushReplySchema = z.object({
+  rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
+});
+
+export const pullReplySchema = z.object({
+  records: z.array(recordSchema),
+  /** The last receipt time in this page, in microseconds. `Date` would round it. */
+  since: z.string(),
+  more: z.boolean(),
+  mark: markSchema,
+  /** The server did not know the mark, so this page starts from the beginning. */
+  reset: z.boolean(),
+});
+
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type PushReply = z.infer<typeof pushReplySchema>;
+export type PullReply = z.infer<typeof pullReplySchema>;

@@ -1,0 +1,41 @@
+import type { Body, Box } from '@/contract/bodies';
+import { boxOfPoints } from './box';
+import { packPoints, unpackPoints } from './packing';
+import type { Trace } from './points';
+
+export const HIGHLIGHTER_OPACITY = 0.35;
+
+/** Longer strokes are split, so that each fits in one record. */
+export const MAX_STROKE_POINTS = 10_000;
+
+/**
+ * A stroke in memory. It is never mutated, so caches may key on the object. A shape's points trace
+ * its outline.
+ */
+export interface Stroke extends Trace, Readonly<Omit<Body<'stroke'>, 'packedPoints'>> {
+  /** Bounds of the points, without the stroke's width. */
+  readonly box: Box;
+}
+
+export function strokeToBody(stroke: Stroke): Body<'stroke'> {
+  const { tool, shapeKind, color, width, opacity, createdAt, points } = stroke;
+  return { tool, shapeKind, color, width, opacity, createdAt, packedPoints: packPoints(points) };
+}
+
+/** Returns null when the points are damaged. */
+export function strokeFromBody(id: string, body: Body<'stroke'>): Stroke | null {
+  const { tool, shapeKind, color, width, opacity, createdAt, packedPoints } = body;
+  const points = unpackPoints(packedPoints);
+  if (!points) return null;
+  return {
+    id,
+    tool,
+    shapeKind,
+    color,
+    width,
+    opacity,
+    createdAt,
+    points,
+    box: boxOfPoints(points),
+  };
+}

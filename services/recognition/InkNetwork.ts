@@ -1,0 +1,9 @@
+/** Turns one window of a line's picture into its columns' scores. The caller owns both arrays. */
+export type RunWindow = (window: Float32Array) => Promise<Float32Array>;
+
+/** The bundled handwriting model, on whichever runtime the platform has. */
+export interface InkNetwork {
+  /** Loads the model ahead of the first `run`, which would otherwise wait for it. */
+  warmUp(): Promise<void>;
+  run: RunWindow;
+}

@@ -1,5 +1,5 @@
-/** Turns one window of a line's picture into its columns' scores. The caller owns both arrays. */
-export type RunWindow = (window: Float32Array) => Promise<Float32Array>;
+/** Turns one window of a line's picture into scores for its steps. The caller owns both arrays. */
+export type RunWindow = (window: Float32Array<ArrayBuffer>) => Promise<Float32Array>;
 
 /** The bundled handwriting model, on whichever runtime the platform has. */
 export interface InkNetwork {

@@ -6,6 +6,9 @@ export const MAX_BATCH_RECORDS = 500;
 export const MAX_BATCH_BYTES = 1024 * 1024;
 export const MAX_BODY_BYTES = 256 * 1024;
 
+/** How long a deleted record keeps its body. */
+export const PURGE_AFTER_MS = 30 * 24 * 60 * 60 * 1000;
+
 const markSchema = z.string().max(512);
 
 /** Records stay unchecked here, so that one bad record is rejected alone. */
@@ -18,6 +21,12 @@ export const pushReplySchema = z.object({
   rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
 });
 
+/** An empty value counts as absent. */
+export const pullQuerySchema = z.object({
+  since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
+  mark: markSchema.optional(),
+});
+
 export const pullReplySchema = z.object({
   records: z.array(recordSchema),
   /** The last receipt time in this page, in microseconds. `Date` would round it. */
@@ -28,6 +37,12 @@ export const pullReplySchema = z.object({
   reset: z.boolean(),
 });
 
+/** The body of a 409: the mark is another account's, or from before this one was erased. */
+export const conflictReplySchema = z.object({ reason: z.enum(['other-account', 'erased']) });
+
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
+export type Rejection = PushReply['rejected'][number];
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
+export type ConflictReason = z.infer<typeof conflictReplySchema>['reason'];

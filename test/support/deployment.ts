@@ -16,6 +16,6 @@ export async function prepareDeployment() {
       LISTEN_HOST: '127.0.0.1',
       PORT: '0',
     },
-    remove: () => Promise.all([database.drop(), identity.stop()]),
+    stop: () => Promise.all([database.drop(), identity.stop()]),
   };
 }

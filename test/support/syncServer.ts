@@ -31,7 +31,7 @@ export async function startTestServer(settings: Record<string, string> = {}) {
     token: (subject: string = randomUUID()) => deployment.identity.token(subject),
     async stop() {
       await server.stop();
-      await deployment.remove();
+      await deployment.stop();
     },
   };
 }

@@ -56,3 +56,13 @@ export type Body<Kind extends RecordKind> = z.infer<(typeof bodySchemas)[Kind]>;
 export type Box = z.infer<typeof boxSchema>;
 export type Ruling = (typeof RULINGS)[number];
 export type ShapeKind = (typeof SHAPE_KINDS)[number];
+
+/** Returns null for a body that is purged or that this release cannot read. */
+export function parseBody<Kind extends RecordKind>(kind: Kind, body: string | null) {
+  if (body === null) return null;
+  try {
+    return bodySchemas[kind].parse(JSON.parse(body)) as Body<Kind>;
+  } catch {
+    return null;
+  }
+}

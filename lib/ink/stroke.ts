@@ -39,3 +39,8 @@ export function strokeFromBody(id: string, body: Body<'stroke'>): Stroke | null 
     box: boxOfPoints(points),
   };
 }
+
+export function byWritingOrder(a: Stroke, b: Stroke): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
+}

@@ -38,7 +38,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              group: ['@/services/*'],
+              group: ['@/services'],
               allowTypeImports: true,
               message: 'Entry points hand services in. Import only their types.',
             },

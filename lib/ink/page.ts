@@ -6,6 +6,8 @@ export const PAGE_HEIGHT = 1366;
 
 export const MAX_PAGES = 200;
 
+export const RULE_THICKNESS = 1;
+
 const RULE_SPACING = { narrow: 32, medium: 44, wide: 56 };
 const FIRST_RULE = 112;
 const LAST_RULE = PAGE_HEIGHT - 40;

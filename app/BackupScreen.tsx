@@ -1,0 +1,9 @@
+import { Header, Screen } from '@/components/ui/Screen';
+
+export function BackupScreen() {
+  return (
+    <Screen>
+      <Header />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function PdfProgress() {
+  return null;
+}

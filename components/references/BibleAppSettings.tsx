@@ -1,0 +1,3 @@
+export function BibleAppSettings() {
+  return null;
+}

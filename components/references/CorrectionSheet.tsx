@@ -1,0 +1,3 @@
+export function CorrectionSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReferencesButton(_props: { active: boolean; onPress(): void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReferencesDrawer(_props: { noteId: string; onClose(): void }) {
+  return null;
+}

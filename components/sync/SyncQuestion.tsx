@@ -1,0 +1,3 @@
+export function SyncQuestion() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { CleanupAdapters } from '@/services/cleanup';
+
+export function devCleanupAdapters(): CleanupAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Companion } from '../companion';
+
+export async function startCleanup(): Promise<Companion> {
+  return { env: {}, stop() {} };
+}

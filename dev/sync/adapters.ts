@@ -1,0 +1,5 @@
+import type { SyncAdapters } from '@/services/sync';
+
+export function devSyncAdapters(): SyncAdapters {
+  return {};
+}

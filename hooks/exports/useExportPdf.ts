@@ -1,0 +1,3 @@
+export function useExportPdf() {
+  return (_noteId: string) => {};
+}

@@ -1,0 +1,1 @@
+export function useReadNote(_noteId: string, _visiblePageIds: readonly string[]) {}

@@ -1,0 +1,5 @@
+import type { CleanupAdapters } from '.';
+
+export function browserCleanupAdapters(): CleanupAdapters {
+  return {};
+}

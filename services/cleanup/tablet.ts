@@ -1,0 +1,5 @@
+import type { CleanupAdapters } from '.';
+
+export function tabletCleanupAdapters(): CleanupAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ExportAdapters } from '.';
+
+export function browserExportAdapters(): ExportAdapters {
+  return {};
+}

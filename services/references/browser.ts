@@ -1,0 +1,5 @@
+import type { ReferenceAdapters } from '.';
+
+export function browserReferenceAdapters(): ReferenceAdapters {
+  return {};
+}

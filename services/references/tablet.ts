@@ -1,0 +1,5 @@
+import type { ReferenceAdapters } from '.';
+
+export function tabletReferenceAdapters(): ReferenceAdapters {
+  return {};
+}

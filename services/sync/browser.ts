@@ -1,0 +1,5 @@
+import type { SyncAdapters } from '.';
+
+export function browserSyncAdapters(): SyncAdapters {
+  return {};
+}

@@ -1,5 +1,6 @@
 import type { CoreServices } from '../core';
+import { createNotes } from './notes';
 
-export function createLibraryServices(_core: CoreServices) {
-  return {};
+export function createLibraryServices(core: CoreServices) {
+  return { notes: createNotes(core) };
 }

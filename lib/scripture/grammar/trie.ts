@@ -1,0 +1,35 @@
+export type TrieEntry<Token> = readonly [spelling: string, token: Token];
+
+let nodeCount = 0;
+
+/** Spellings that share their first `depth` characters. It branches on first use, so it starts up at no cost. */
+export class Trie<Token> {
+  /** Unique among all tries. */
+  readonly id = nodeCount++;
+  /** What the characters so far spell. */
+  readonly tokens: Token[];
+  private children?: Map<string, Trie<Token>>;
+
+  constructor(
+    private readonly entries: readonly TrieEntry<Token>[],
+    private readonly depth = 0
+  ) {
+    this.tokens = entries.filter((entry) => entry[0].length === depth).map((entry) => entry[1]);
+  }
+
+  next(char: string): Trie<Token> | undefined {
+    this.children ??= this.branch();
+    return this.children.get(char);
+  }
+
+  private branch() {
+    const groups = new Map<string, TrieEntry<Token>[]>();
+    for (const entry of this.entries) {
+      const char = entry[0].charAt(this.depth);
+      const group = groups.get(char);
+      if (group) group.push(entry);
+      else if (char) groups.set(char, [entry]);
+    }
+    return new Map([...groups].map(([char, group]) => [char, new Trie(group, this.depth + 1)]));
+  }
+}

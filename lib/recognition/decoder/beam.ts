@@ -1,0 +1,152 @@
+import type { Pace } from '@/lib/pace';
+import { ALPHABET, BLANK } from '../alphabet';
+import type { Step } from './steps';
+
+export interface Move<State> {
+  state: State;
+  weight: number;
+  /** Gaps in ink are weak evidence, so a move may overlook a space or supply one. */
+  space?: 'dropped' | 'added';
+}
+
+/** Weighs text, one lower-case character at a time. */
+export interface Language<State> {
+  start: State;
+  /** Readings whose states share a key are merged, and the likeliest speaks for them. */
+  keyOf(state: State): string;
+  moves(state: State, char: string): Move<State>[];
+  /** Whether text may end here. It is asked after a final space. */
+  isComplete(state: State): boolean;
+}
+
+export interface Transcript {
+  text: string;
+  /** The step at which each character was seen. */
+  steps: number[];
+  /** Its part of all the readings' weight. */
+  share: number;
+}
+
+/** The text so far, from its end backwards. */
+interface Trail {
+  text: string;
+  at: number;
+  before: Trail | null;
+}
+
+interface Path {
+  /** The weight of the alignments that end in a blank, and in the last character. */
+  resting: number;
+  writing: number;
+  trail: Trail | null;
+  /** The weight of the alignments that `trail` describes. */
+  trailWeight: number;
+}
+
+interface Node<State> {
+  state: State;
+  lastSymbol: number;
+  edges: (Edge<State>[] | undefined)[];
+}
+
+interface Edge<State> extends Omit<Move<State>, 'state'> {
+  to: Node<State>;
+}
+
+type Beam<State> = [Node<State>, Path][];
+
+/** Readings this far behind the best are given up. */
+const NEGLIGIBLE = 1e-5;
+const SPACE = ALPHABET.indexOf(' ');
+
+const weightOf = (path: Path) => path.resting + path.writing;
+
+function extend(before: Trail | null, char: string, at: number, space: Move<unknown>['space']) {
+  return space === 'dropped' ? before : { text: space ? ` ${char}` : char, at, before };
+}
+
+/** Asks the language about each state and character just once. */
+function edgeFinder<State>(language: Language<State>) {
+  const nodes = new Map<string, Node<State>>();
+  return (from: Node<State>, symbol: number) => {
+    from.edges[symbol] ??= language.moves(from.state, ALPHABET[symbol]).map((move) => {
+      const key = ALPHABET[symbol] + language.keyOf(move.state);
+      const to = nodes.get(key) ?? { state: move.state, lastSymbol: symbol, edges: [] };
+      nodes.set(key, to);
+      return { to, weight: move.weight, space: move.space };
+    });
+    return from.edges[symbol];
+  };
+}
+
+/** Carries a beam, best first, over one step. Weights are kept relative to the best. */
+function advance<State>(
+  beam: Beam<State>,
+  { at, blank, guesses }: Step,
+  edgesOf: (from: Node<State>, symbol: number) => Edge<State>[]
+): Beam<State> {
+  const next = new Map<Node<State>, Path>();
+  const add = (node: Node<State>, resting: number, writing: number, trail: Trail | null) => {
+    const trailWeight = resting + writing;
+    const path = next.get(node);
+    if (!path) {
+      next.set(node, { resting, writing, trail, trailWeight });
+      return;
+    }
+    path.resting += resting;
+    path.writing += writing;
+    if (trailWeight <= path.trailWeight) return;
+    path.trail = trail;
+    path.trailWeight = trailWeight;
+  };
+
+  const scale = 1 / weightOf(beam[0][1]);
+  for (const [node, path] of beam) {
+    const weight = weightOf(path) * scale;
+    let held = 0;
+    for (const { symbol, char, chance } of guesses) {
+      if (weight * chance < NEGLIGIBLE) break;
+      const isRepeat = symbol === node.lastSymbol;
+      if (isRepeat) held = path.writing * scale * chance;
+      const fresh = (isRepeat ? path.resting * scale : weight) * chance;
+      if (fresh < NEGLIGIBLE) continue;
+      for (const edge of edgesOf(node, symbol)) {
+        add(edge.to, 0, fresh * edge.weight, extend(path.trail, char, at, edge.space));
+      }
+    }
+    add(node, weight * blank, held, path.trail);
+  }
+  return [...next].sort((a, b) => weightOf(b[1]) - weightOf(a[1]));
+}
+
+function transcribe(path: Path, total: number): Transcript {
+  let text = '';
+  const steps: number[] = [];
+  for (let trail = path.trail; trail; trail = trail.before) {
+    text = trail.text + text;
+    while (steps.length < text.length) steps.push(trail.at);
+  }
+  return { text, steps: steps.reverse(), share: weightOf(path) / total };
+}
+
+/** A CTC prefix beam search: the likeliest texts of some steps under a language, best first. */
+export async function searchBeam<State>(
+  steps: readonly Step[],
+  language: Language<State>,
+  width: number,
+  pace: Pace
+): Promise<Transcript[]> {
+  const edgesOf = edgeFinder(language);
+  const start = { state: language.start, lastSymbol: BLANK, edges: [] };
+  let beam: Beam<State> = [[start, { resting: 1, writing: 0, trail: null, trailWeight: 1 }]];
+  for (const step of steps) {
+    await pace();
+    beam = advance(beam, step, edgesOf).slice(0, width);
+  }
+  const guesses = [{ symbol: SPACE, char: ' ', chance: 1 }];
+  const complete = advance(beam, { at: Infinity, blank: 0, guesses }, edgesOf)
+    .filter(([node, path]) => weightOf(path) > 0 && language.isComplete(node.state))
+    .map(([, path]) => path);
+  const total = complete.reduce((sum, path) => sum + weightOf(path), 0);
+  return complete.map((path) => transcribe(path, total));
+}

@@ -1,0 +1,79 @@
+import type { Pace } from '@/lib/pace';
+import type { WordReading } from '../reading';
+import { type Language, searchBeam, type Transcript } from './beam';
+import { boxOfStrokes, nearestStroke, type PlacedStroke, strokesWithin } from './lineInk';
+import { PROSE_START, type ProseState, proseMove } from './prose';
+import type { Step } from './steps';
+
+const BEAM_WIDTH = 8;
+/** A line is read in pieces, cut where the network is this sure of a space. */
+const SURE_SPACE = 0.95;
+const MAX_ALTERNATIVES = 3;
+const FAINTEST_ALTERNATIVE = 0.01;
+
+/** Prose in which no two spellings merge, so that the runners-up survive. */
+const spellings: Language<{ text: string; prose: ProseState }> = {
+  start: { text: '', prose: PROSE_START },
+  keyOf: ({ text }) => text,
+  moves(state, char) {
+    if (char === ' ' && state.prose.last === 'space')
+      return [{ state, weight: 1, space: 'dropped' }];
+    const { state: prose, weight } = proseMove(state.prose, char);
+    return [{ state: { text: state.text + char, prose }, weight }];
+  },
+  isComplete: () => true,
+};
+
+function cutAtSpaces(steps: readonly Step[]): Step[][] {
+  const pieces: Step[][] = [[]];
+  for (const step of steps) {
+    const [best] = step.guesses;
+    if (best?.char === ' ' && best.chance > SURE_SPACE) pieces.push([]);
+    else pieces[pieces.length - 1].push(step);
+  }
+  return pieces.filter((piece) => piece.length > 0);
+}
+
+const wordsOf = ({ text, steps, share }: Transcript) =>
+  [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+    text: word,
+    first: steps[index],
+    last: steps[index + word.length - 1],
+    share,
+  }));
+
+/** The best transcript's words, each with what the other transcripts have in its place. */
+function compareWords(transcripts: Transcript[]) {
+  const all = transcripts.filter(({ share }) => share >= FAINTEST_ALTERNATIVE).map(wordsOf);
+  return (all[0] ?? []).map(({ text, first, last }) => {
+    const rivals = all.flat().filter((word) => word.first <= last && word.last >= first);
+    const agreeing = rivals.filter((word) => word.text === text);
+    return {
+      text,
+      first,
+      last,
+      alternatives: [...new Set(rivals.map((word) => word.text))].slice(1, 1 + MAX_ALTERNATIVES),
+      confidence: agreeing.reduce((sum, { share }) => sum + share, 0),
+    };
+  });
+}
+
+/** Reads a line as prose. Every stroke goes to one word, in order. */
+export async function readWords(
+  steps: readonly Step[],
+  strokes: readonly PlacedStroke[],
+  pace: Pace
+): Promise<WordReading[]> {
+  const words: ReturnType<typeof compareWords> = [];
+  for (const piece of cutAtSpaces(steps)) {
+    words.push(...compareWords(await searchBeam(piece, spellings, BEAM_WIDTH, pace)));
+  }
+  return words.map(({ first, last, ...word }, index) => {
+    const from = (first + (words[index - 1]?.last ?? -Infinity)) / 2;
+    const to = (last + (words[index + 1]?.first ?? Infinity)) / 2;
+    const own = strokesWithin(strokes, { from, to });
+    // A word joined to its neighbour has no stroke of its own.
+    const shown = own.length > 0 ? own : [nearestStroke(strokes, (first + last) / 2)];
+    return { ...word, strokeCount: own.length, box: boxOfStrokes(shown) };
+  });
+}

@@ -1,3 +1,4 @@
+import { bcv_parser as Oracle } from 'bible-passage-reference-parser/cjs/en_bcv_parser.js';
 import fc from 'fast-check';
 import { BOOKS, bookOrder } from '@/lib/scripture/books';
 import { verseCount } from '@/lib/scripture/canon';
@@ -5,8 +6,6 @@ import { findMentions } from '@/lib/scripture/mentions';
 import { formatNumbers, formatPassage } from '@/lib/scripture/passage';
 import { parseBooks, parsePassage, parsePassages } from '@/lib/scripture/typed';
 import { anyPassage } from './passages';
-
-const { bcv_parser: Oracle } = require('bible-passage-reference-parser/cjs/en_bcv_parser.js');
 
 const oracle = new Oracle().set_options({
   versification_system: 'nlt',

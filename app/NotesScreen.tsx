@@ -15,7 +15,9 @@ import { t } from '@/locales';
 export function NotesScreen() {
   const { notes } = useStore(useStores().noteList);
   const openNote = useOpenNote();
-  const newNote = <Button variant="filled" glyph={Plus} label={t('notes.new')} onPress={useNewNote()} />;
+  const newNote = (
+    <Button variant="filled" glyph={Plus} label={t('notes.new')} onPress={useNewNote()} />
+  );
   return (
     <Screen>
       <NotesHeader>{!!notes?.length && newNote}</NotesHeader>
@@ -25,7 +27,10 @@ export function NotesScreen() {
           {newNote}
         </EmptyState>
       ) : (
-        <FlatList data={notes} renderItem={({ item }) => <Row label={item.title} onPress={() => openNote(item.id)} />} />
+        <FlatList
+          data={notes}
+          renderItem={({ item }) => <Row label={item.title} onPress={() => openNote(item.id)} />}
+        />
       )}
     </Screen>
   );

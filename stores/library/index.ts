@@ -10,6 +10,7 @@ export function createLibraryStores({ library, changes }: Services, core: CoreSt
   const load = async () => noteList.setState({ notes: await library.notes.list() });
   core.whenReady(load);
   changes.subscribe(({ touches }) => touches('note') && load());
-  const create = () => library.notes.create(t('notes.untitled'), core.writing.getState().defaultRuling);
+  const create = () =>
+    library.notes.create(t('notes.untitled'), core.writing.getState().defaultRuling);
   return { noteList, noteActions: { create } };
 }

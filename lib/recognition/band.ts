@@ -22,6 +22,8 @@ export interface Band {
   x: number;
   y: number;
   slope: number;
+  /** From 0 to 1: how much of the measured slope is believed. */
+  trust: number;
   height: number;
 }
 
@@ -81,10 +83,12 @@ export function bandOf(parts: readonly Moments[]): Band {
   const { x, y, varianceX, varianceY, covariance } = spreadOf(parts);
   const isWide = varianceX > varianceY;
   const unexplained = isWide ? varianceY - (covariance * covariance) / varianceX : varianceY;
-  const slope = covariance / (varianceX + SLOPE_DOUBT * Math.max(0, unexplained) + DOT_LENGTH);
+  const doubted = varianceX + SLOPE_DOUBT * Math.max(0, unexplained) + DOT_LENGTH;
+  const slope = covariance / doubted;
   const across =
     (varianceY - 2 * slope * covariance + slope * slope * varianceX) / (1 + slope * slope);
-  return { x, y, slope, height: DEVIATIONS_PER_HEIGHT * Math.sqrt(Math.max(0, across)) };
+  const height = DEVIATIONS_PER_HEIGHT * Math.sqrt(Math.max(0, across));
+  return { x, y, slope, trust: varianceX / doubted, height };
 }
 
 /** The y of a band's middle at `x`. */

@@ -3,11 +3,11 @@ import { joinBoxes } from '@/lib/ink/box';
 import type { Trace } from '@/lib/ink/points';
 import type { Pace } from '@/lib/pace';
 import { eachPaced } from './eachPaced';
-import { joinRows } from './joining';
-import { attachMarks } from './marks';
-import { isMark, type Piece, pieceOf } from './piece';
+import { gatherLines } from './gathering';
+import { joinRuns } from './joining';
 import { sortForReading, wrapsFrom } from './readingOrder';
 import { findRuns } from './runs';
+import { sortStrokes } from './sorting';
 
 export interface InkLine {
   /** In written order. */
@@ -22,24 +22,18 @@ export interface InkLine {
  * underlines and drawings are in no line.
  */
 export async function groupLines(strokes: readonly Trace[], pace: Pace): Promise<InkLine[]> {
-  const pieces: Piece[] = [];
-  await eachPaced(strokes, pace, (stroke, order) => pieces.push(pieceOf(stroke, order)));
-  const letters: Piece[] = [];
-  const marks: Piece[] = [];
-  for (const piece of pieces) (isMark(piece) ? marks : letters).push(piece);
+  const { letters, marks } = await sortStrokes(strokes, pace);
+  const rows = await joinRuns(await findRuns(letters, pace), pace);
+  const lines = await sortForReading(await gatherLines(rows, marks, pace), pace);
 
-  const rows = await joinRows(await findRuns(letters, pace), pace);
-  const contents = await attachMarks(rows, marks, pace);
-  const sorted = await sortForReading([...contents.keys()], pace);
-
-  const lines: InkLine[] = [];
-  await eachPaced(sorted, pace, (row, index) => {
-    const content = (contents.get(row) ?? []).sort((a, b) => a.order - b.order);
-    lines.push({
-      strokes: content.map(({ trace }) => trace),
-      box: content.map(({ box }) => box).reduce(joinBoxes),
-      continues: index > 0 && wrapsFrom(sorted[index - 1], row),
+  const inkLines: InkLine[] = [];
+  await eachPaced(lines, pace, (line, index) => {
+    const pieces = [...line.row.pieces, ...line.marks].sort((a, b) => a.order - b.order);
+    inkLines.push({
+      strokes: pieces.map(({ trace }) => trace),
+      box: pieces.map(({ box }) => box).reduce(joinBoxes),
+      continues: index > 0 && wrapsFrom(lines[index - 1], line),
     });
   });
-  return lines;
+  return inkLines;
 }

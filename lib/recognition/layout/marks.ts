@@ -1,69 +1,59 @@
-import type { Pace } from '@/lib/pace';
 import { middleAt } from '../band';
-import { eachPaced } from './eachPaced';
-import { Grid } from './grid';
-import { reachOf } from './joining';
-import type { Piece } from './piece';
-import { gapBetween, type Row } from './row';
+import { gapBetween } from './compareRows';
+import { isBar, type Piece } from './piece';
+import type { Row } from './row';
 
-const MAX_GAP = 3;
-const ABOVE = 1.8;
-const BELOW = 1.2;
-const LATE = 0.3;
+/** How far a line's marks lie from its middle and its ends. Dots of "i" fly high. */
+export const MARK_REACH = { above: 1.8, below: 1.2, beside: 3 };
 
-function place(mark: Piece, row: Row) {
-  const { x, y } = mark.band;
-  const band = row.bandAt(x);
+/** A mark goes more readily with the letters that were written just before or after it. */
+const STROKES_APART = 4;
+const LATENESS_COST = 0.3;
+
+const BULLET = { gap: 0.4, drop: 0.6, height: 0.4 };
+/** Lower and longer than the foot of an "E". */
+const UNDERLINE = { drop: 0.35, width: 1.3 };
+/** Higher and longer than the bar of a "T": most often, the underline of the line above. */
+const OVERLINE = { drop: -0.8, width: 2.5 };
+/** Longer than any dash or crossbar. */
+const RULE_WIDTH = 5;
+
+/** Where a mark lies by a row, in the row's heights. */
+export function placeMark(mark: Piece, row: Row) {
+  const band = row.bandAt(mark.band.x);
   return {
-    drop: (y - middleAt(band, x)) / band.height,
-    gap: gapBetween(mark.box, row.box) / band.height,
+    drop: (mark.band.y - middleAt(band, mark.band.x)) / band.height,
+    gap: Math.max(0, gapBetween(mark.box, row.box)) / band.height,
     width: mark.box.w / band.height,
-    height: mark.band.height / band.height,
-    scale: band.height,
+    height: mark.box.h / band.height,
+    unit: band.height,
   };
 }
 
-function distance(mark: Piece, row: Row) {
-  const { drop, gap, height, scale } = place(mark, row);
-  const across = drop < 0 ? -drop / ABOVE : drop / BELOW;
-  if (across > 1 || gap > MAX_GAP || height > 0.7) return Infinity;
-  const late = !row
-    .piecesAround(mark.band.x, 12)
-    .some(({ order }) => Math.abs(order - mark.order) <= 4);
-  return (across + Math.max(0, gap) / MAX_GAP + (late ? LATE : 0)) * Math.sqrt(scale);
+export function markCost(mark: Piece, row: Row): number {
+  const { drop, gap, unit } = placeMark(mark, row);
+  const across = drop < 0 ? -drop / MARK_REACH.above : drop / MARK_REACH.below;
+  const along = gap / MARK_REACH.beside;
+  if (across > 1 || along > 1 || mark.band.height > unit) return Infinity;
+  const isPrompt = row
+    .piecesAround(mark.band.x)
+    .some(({ order }) => Math.abs(order - mark.order) <= STROKES_APART);
+  // Without the last factor, huge writing would claim the dots of small writing near it.
+  return (across + along + (isPrompt ? 0 : LATENESS_COST)) * Math.sqrt(unit);
 }
 
-function isDecoration(mark: Piece, row: Row) {
-  const { drop, gap, width } = place(mark, row);
-  const isBullet = mark.box.x < row.box.x && gap > 0.4;
-  const isUnderline = drop > 0.35 && width > 1.3;
-  return isBullet || isUnderline || width > 5;
+export function isBullet(mark: Piece, row: Row): boolean {
+  if (mark.box.x >= row.box.x) return false;
+  const { drop, gap, height } = placeMark(mark, row);
+  return gap > BULLET.gap && Math.abs(drop) < BULLET.drop && height < BULLET.height;
 }
 
-export async function attachMarks(rows: Row[], marks: Piece[], pace: Pace) {
-  const lines = new Map<Row, Piece[]>();
-  const grid = new Grid<Row>();
-  const ownerOf = (mark: Piece) => {
-    let best: Row | undefined;
-    let least = Infinity;
-    for (const row of grid.touching(mark.box)) {
-      const cost = distance(mark, row);
-      if (cost < least) [best, least] = [row, cost];
-    }
-    return best;
-  };
-  const all = [...marks];
-  rows.sort((a, b) => b.box.h - a.box.h);
-  await eachPaced(rows, pace, (row) => {
-    if (row.pieces.length <= 2 && row.pieces.every(ownerOf)) all.push(...row.pieces);
-    else {
-      lines.set(row, [...row.pieces]);
-      grid.add(row, reachOf(row, MAX_GAP, ABOVE));
-    }
-  });
-  await eachPaced(all, pace, (mark) => {
-    const row = ownerOf(mark);
-    if (row && !isDecoration(mark, row)) lines.get(row)?.push(mark);
-  });
-  return lines;
+/** A line drawn under, over or through writing is no part of what it says. */
+export function isRule(mark: Piece, row: Row): boolean {
+  const { drop, width } = placeMark(mark, row);
+  return (
+    (drop > UNDERLINE.drop && width > UNDERLINE.width) ||
+    (drop < OVERLINE.drop && width > OVERLINE.width) ||
+    (width > RULE_WIDTH && isBar(mark))
+  );
 }

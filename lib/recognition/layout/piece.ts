@@ -1,6 +1,6 @@
 import type { Box } from '@/contract/bodies';
 import { boxOfPoints } from '@/lib/ink/box';
-import type { Trace } from '@/lib/ink/points';
+import { POINT_SIZE, type Points, type Trace } from '@/lib/ink/points';
 import { type Band, bandOf, type Moments, momentsOf } from '../band';
 
 /** A stroke with its measures. */
@@ -11,27 +11,51 @@ export interface Piece {
   box: Box;
   moments: Moments;
   band: Band;
+  /** How far the pen went up and down. */
+  climb: number;
 }
 
-/** In page units: nothing smaller can be a letter. */
-const DOT_SIZE = 2;
-/** A bar's height and path length, at most, for each unit of its width. */
+/** In page units: nothing lower can be a letter. */
+const DOT_HEIGHT = 2;
+/** A bar is low for its width, and climbs little for its length. */
 const BAR_HEIGHT = 0.45;
-const BAR_LENGTH = 1.25;
+const BAR_CLIMB = 0.38;
+/** A wavy underline climbs as script does, but no word is this low for its width. */
+const WAVE_HEIGHT = 0.09;
 
 /** Strokes never change, and a page is grouped again after every pause in the writing. */
 const measured = new WeakMap<Trace, Piece>();
 
+function climbOf(points: Points) {
+  let climb = 0;
+  for (let y = POINT_SIZE + 1; y < points.length; y += POINT_SIZE) {
+    const step = points[y] - points[y - POINT_SIZE];
+    climb += step < 0 ? -step : step;
+  }
+  return climb;
+}
+
 export function pieceOf(trace: Trace, order: number): Piece {
   const known = measured.get(trace);
   if (known) return known.order === order ? known : { ...known, order };
-  const moments = momentsOf(trace.points);
-  const piece = { trace, order, box: boxOfPoints(trace.points), moments, band: bandOf([moments]) };
+  const { points } = trace;
+  const moments = momentsOf(points);
+  const band = bandOf([moments]);
+  const piece = { trace, order, box: boxOfPoints(points), moments, band, climb: climbOf(points) };
   measured.set(trace, piece);
   return piece;
 }
 
+export const isBar = ({ box, moments, climb }: Piece) =>
+  box.h <= BAR_HEIGHT * box.w && climb <= BAR_CLIMB * moments.length;
+
 /** Dots, dashes, crossbars and underlines have no height to tell the size of their writing by. */
-export function isMark({ box, moments }: Piece): boolean {
-  return box.h <= DOT_SIZE || (box.h <= BAR_HEIGHT * box.w && moments.length <= BAR_LENGTH * box.w);
-}
+export const isMark = (piece: Piece) =>
+  piece.box.h <= Math.max(DOT_HEIGHT, WAVE_HEIGHT * piece.box.w) || isBar(piece);
+
+/** A letter of script climbs about this many times the height of its word. */
+const CLIMBS_PER_LETTER = 2;
+
+/** Roughly how many letters some strokes make, whether printed or joined up. */
+export const countLetters = (pieces: readonly Piece[]) =>
+  pieces.reduce((sum, { box, climb }) => sum + Math.max(1, climb / box.h / CLIMBS_PER_LETTER), 0);

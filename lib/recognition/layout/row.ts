@@ -1,6 +1,6 @@
 import type { Box } from '@/contract/bodies';
 import { joinBoxes } from '@/lib/ink/box';
-import { type Band, bandOf, middleAt } from '../band';
+import { type Band, bandOf } from '../band';
 import type { Piece } from './piece';
 
 /** Lines bend, so a row is measured from only this many strokes around a place. */
@@ -22,14 +22,27 @@ export class Row {
     this.box = joinBoxes(this.box, piece.box);
   }
 
-  piecesAround(x: number, count: number): Piece[] {
+  piecesAround(x: number, count = NEARBY): Piece[] {
     const from = Math.max(0, Math.min(this.indexAt(x) - count / 2, this.pieces.length - count));
     return this.pieces.slice(from, from + count);
   }
 
   bandAt(x: number): Band {
     if (this.pieces.length === 1) return this.pieces[0].band;
-    return bandOf(this.piecesAround(x, NEARBY).map((piece) => piece.moments));
+    return bandOf(this.piecesAround(x).map((piece) => piece.moments));
+  }
+
+  /** The height of its writing, which is the unit of every distance in a layout. */
+  get height(): number {
+    return this.bandAt(this.box.x + this.box.w / 2).height;
+  }
+
+  /** Its box, grown by so many heights each way. */
+  reach(along: number, across: number): Box {
+    const { height, box } = this;
+    const dx = along * height;
+    const dy = across * height;
+    return { x: box.x - dx, y: box.y - dy, w: box.w + 2 * dx, h: box.h + 2 * dy };
   }
 
   private indexAt(x: number) {
@@ -42,22 +55,4 @@ export class Row {
     }
     return low;
   }
-}
-
-/** The room between two boxes along x, negative where one lies over the other. */
-export const gapBetween = (a: Box, b: Box) => Math.max(a.x, b.x) - Math.min(a.x + a.w, b.x + b.w);
-
-/** How two rows lie where they meet. Distances are in heights of the taller. */
-export function compareRows(a: Row, b: Row) {
-  const gap = gapBetween(a.box, b.box);
-  const x = Math.max(a.box.x, b.box.x) - gap / 2;
-  const bandA = a.bandAt(x);
-  const bandB = b.bandAt(x);
-  const height = Math.max(bandA.height, bandB.height);
-  return {
-    gap: gap / height,
-    offset: Math.abs(middleAt(bandA, x) - middleAt(bandB, x)) / height,
-    sizeRatio: height / Math.min(bandA.height, bandB.height),
-    shorter: Math.min(a.box.w, b.box.w) / height,
-  };
 }

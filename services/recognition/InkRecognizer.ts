@@ -6,6 +6,8 @@ import type { LineReading } from '@/lib/recognition/reading';
 export interface InkRecognizer {
   /** Changes with the model or decoder. Readings cached under another version are stale. */
   readonly version: string;
+  /** Loads what the first read would otherwise wait for. */
+  warmUp(pace: Pace): Promise<void>;
   /**
    * Reads a page's pen strokes, given in written order, into lines in reading order. Lines of
    * `known` whose ink is unchanged are reused.

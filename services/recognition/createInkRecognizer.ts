@@ -9,6 +9,7 @@ import { placeLine } from '@/lib/recognition/featuresPlacement';
 import { groupLines } from '@/lib/recognition/layout/groupLines';
 import { lineKey } from '@/lib/recognition/lineKey';
 import type { LineReading } from '@/lib/recognition/reading';
+import { vocabulary } from '@/lib/scripture/grammar/vocabulary';
 import { findMentions } from '@/lib/scripture/mentions';
 import type { InkNetwork } from './InkNetwork';
 import type { InkRecognizer } from './InkRecognizer';
@@ -35,6 +36,15 @@ export function createInkRecognizer(network: InkNetwork): InkRecognizer {
 
   return {
     version: VERSION,
+
+    async warmUp(pace) {
+      await network.warmUp();
+      await pace();
+      vocabulary();
+      await pace();
+      // Parsing anything compiles the grammar's patterns and branches its widest tries.
+      findMentions('John 3:16');
+    },
 
     async readPage(pageStrokes, known, pace) {
       const knownByKey = new Map(known.map((line) => [line.key, line]));

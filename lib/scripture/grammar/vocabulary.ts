@@ -56,9 +56,9 @@ function ordinal(digit: string, roman: string, ...words: string[]): Entries {
   const meaning = { kind: 'ordinal', ordinal: digit } as const;
   return [
     ...spell([`${digit} `], 1, meaning),
-    ...spell([digit, `${roman} `], 0.3, meaning),
-    ...spell(combine(words, [' ']), 0.2, meaning),
-    ...spell([roman, words[0]], 0.05, meaning),
+    ...spell([`${roman} `], 0.6, meaning),
+    ...spell([digit], 0.4, meaning),
+    ...spell([roman, ...combine(words, SPACE_OR_NOT)], 0.2, meaning),
   ];
 }
 

@@ -1,5 +1,5 @@
-import type { Stroke } from '@/lib/ink/stroke';
+import { useStore } from 'zustand';
+import { useStores } from '../useStores';
 
-export function useLinkPassage() {
-  return (_pageId: string, _strokes: readonly Stroke[]) => {};
-}
+/** Opens the Correction sheet on lassoed ink. */
+export const useLinkPassage = () => useStore(useStores().correction, ({ link }) => link);

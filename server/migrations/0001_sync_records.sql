@@ -35,3 +35,7 @@ CREATE TABLE records (
 CREATE UNIQUE INDEX records_by_receipt ON records (account, receipt);
 CREATE INDEX records_by_parent ON records (account, parent_id) WHERE parent_id IS NOT NULL;
 CREATE INDEX records_to_purge ON records (account, purge_at) WHERE purge_at IS NOT NULL;
+
+-- Statistics would say that an account newer than they are is empty, and the planner would then
+-- scan all of it for each id. Without them it always takes the index that fits.
+ALTER TABLE records ALTER account SET STATISTICS 0;

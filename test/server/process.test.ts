@@ -72,7 +72,8 @@ test('PostgreSQL ending busy and idle connections mid-push loses nothing', async
   const { position, outcome, resume } = await pauseMidPush(tablet);
   await tablet.pull();
   await deployment.database.query(
-    `SELECT pg_terminate_backend(pid) FROM ${OTHER_CONNECTIONS} AND state IN ('active', 'idle')`
+    `SELECT pg_terminate_backend(pid, timeout => 30000)
+     FROM ${OTHER_CONNECTIONS} AND state IN ('active', 'idle')`
   );
   expect(await outcome).toMatchObject({ status: 503 });
   await until(() => server.output().includes('Lost a connection'));

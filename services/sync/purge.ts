@@ -28,7 +28,8 @@ const NEXT_FLAGGED = `SELECT own.id, own.kind, own.parentId,
 /** Deletions that came in a pull that was never finished cannot be judged, so they are left. */
 const FLAG_EXPIRED = `WITH RECURSIVE expired (id, rev, kind) AS (
     SELECT id, rev, kind FROM records
-    WHERE deletedAt <= ? AND body NOT NULL AND (dirty OR NOT (SELECT more FROM sync_cursor))
+    WHERE kind IN ('note', 'page', 'stroke', 'reference') AND deletedAt <= ? AND body NOT NULL
+      AND (dirty OR NOT (SELECT more FROM sync_cursor))
     UNION
     SELECT child.id, child.rev, child.kind FROM expired CROSS JOIN records AS child
       ON child.kind IN ('page', 'stroke', 'reference') AND child.parentId = expired.id

@@ -14,7 +14,8 @@ export const sync = `
   -- A record that the server turned down is parked, with dirty = 2, until its next edit.
   CREATE INDEX parked_records ON records (parentId) WHERE dirty = 2;
 
-  CREATE INDEX unpurged_deletions ON records (deletedAt) WHERE deletedAt NOT NULL AND body NOT NULL;
+  CREATE INDEX unpurged_deletions ON records (kind, deletedAt)
+    WHERE deletedAt NOT NULL AND body NOT NULL;
 
   -- Versions whose bodies are due to go, unless the deletion above them is taken back.
   CREATE TABLE purge_flags (id TEXT PRIMARY KEY, rev TEXT NOT NULL) WITHOUT ROWID;

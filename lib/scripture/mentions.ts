@@ -12,6 +12,8 @@ export interface Mention {
   readings: PlaceReading[];
 }
 
+/** How many characters on each side of a citation bear on it. */
+const NEARBY = 60;
 const WORD_START = /[a-z\u00c0-\u024f][a-z'\u00c0-\u024f]*|\d+/g;
 
 /** Lower case with plain dashes, spaces and apostrophes, and every character in its place. */
@@ -50,6 +52,25 @@ function itemSpans(text: string, whole: Parse, parses: Parse[]) {
   });
 }
 
+/** Adds a mention to those before it. "verse 16 of John 3" becomes one. */
+function addMention(mentions: Mention[], mention: Mention, text: string) {
+  const last = mentions.at(-1);
+  const verses = last?.readings[0].place;
+  if (
+    !last ||
+    verses?.chapter !== null ||
+    !/^ (of|in) $/.test(text.slice(last.end, mention.start))
+  ) {
+    mentions.push(mention);
+    return;
+  }
+  last.end = mention.end;
+  last.readings = mention.readings.map(({ place: { book, chapter }, confidence }) => ({
+    place: { ...verses, book, chapter },
+    confidence,
+  }));
+}
+
 /**
  * The references in one line. `isVouchedFor` says that the writer meant a reference, so a name
  * such as "is" or "song" needs no further evidence.
@@ -65,9 +86,12 @@ export function findMentions(line: string, isVouchedFor = false): Mention[] {
     const sound = longestSound(text, parses);
     if (sound.length === 0) continue;
     const best = sound[0].parse;
-    const opening = isVouchedFor
-      ? SURE
-      : judgeOpening(text.slice(taken, start), line.slice(start, best.end), best);
+    const setting = {
+      before: text.slice(Math.max(taken, start - NEARBY), start),
+      written: line.slice(start, best.end),
+      after: text.slice(best.end, best.end + NEARBY),
+    };
+    const opening = isVouchedFor ? SURE : judgeOpening(setting, best);
     if (opening === REFUTED) continue;
 
     const total = sound.reduce((sum, { parse }) => sum + parse.weight, 0);
@@ -77,7 +101,7 @@ export function findMentions(line: string, isVouchedFor = false): Mention[] {
         const belief = Math.min(opening, ending, citation.isDoubtful ? DOUBTFUL : SURE);
         return places[item] ? { place: places[item], confidence: (belief * weight) / total } : [];
       });
-      mentions.push({ ...span, readings: poolReadings(readings) });
+      addMention(mentions, { ...span, readings: poolReadings(readings) }, text);
     });
     taken = best.end;
   }

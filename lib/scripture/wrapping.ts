@@ -38,6 +38,7 @@ export function findWrappedMentions(upper: string, lower: string): Mention[] {
   if (belief === REFUTED) return [];
   const seam = upper.length + 1;
   const alone = findMentions(lower);
+  if (/^\d/.test(lower) && alone[0]?.start === 0) return [];
   return findMentions(`${upper} ${lower}`).flatMap(({ start, end, readings }) => {
     const rival = alone.find((mention) => mention.end + seam === end);
     if (end <= seam || (rival && rival.start + seam === start)) return [];

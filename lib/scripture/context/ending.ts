@@ -76,7 +76,7 @@ export function judgeEnding(text: string, { start, end, places }: Parse): number
     const mayCount = PLURAL.test(after) && joint.endsWith(' ');
     if (mayCount) return mayExist(place) && joint !== ' ' ? DOUBTFUL : REFUTED;
   }
-  const gap = /^[ .:-]{1,3}(?=\d)/.exec(after);
+  const gap = /^[ .:/-]{1,3}(?=\d)/.exec(after);
   if (gap && !isAccountedFor(text, end + gap[0].length)) return DOUBTFUL;
   return judgeSharedDigit(text, end - number.length, joint, isOnlyNumber);
 }

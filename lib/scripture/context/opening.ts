@@ -14,7 +14,6 @@ const EVERYDAY_WORDS = wordSet(`is am act song songs mar number judge prove lame
 const COMMON_NOUNS = wordSet(`job mark acts numbers judges kings ex col mat mic pro est gal gen rev
   num lam hag roman hebrew proverb`);
 
-const LOOKS_BACK = 40;
 const POINTS_TO_SCRIPTURE =
   /([(;=]|\b(read|reading|see|also|cf|cp|compare|study|memori[sz]e|text|in|from|of|per|e\.g)\W*) ?$/;
 const DESCRIBES_NOUN =
@@ -68,14 +67,21 @@ function judgeCommonNoun({ before, written, exists, hasVerse }: Evidence) {
   return !/\w/.test(before) || pointsToScripture(before) ? SURE : DOUBTFUL;
 }
 
-/**
- * Judges a citation by its name and what leads up to it. `lead` is the lower-case line since the
- * citation before, and `written` the citation in its own case.
- */
-export function judgeOpening(lead: string, written: string, { citation, places }: Parse): number {
-  if (!citation.spelling) return judgeBareVerse(lead);
+/** The line around a citation, in lower case, and the citation itself as it was written. */
+interface Setting {
+  /** Back to the citation before, if any. */
+  before: string;
+  written: string;
+  after: string;
+}
+
+/** Judges a citation by its name, or its lack of one, and the words around it. */
+export function judgeOpening(
+  { before, written, after }: Setting,
+  { citation, places }: Parse
+): number {
+  if (!citation.spelling) return judgeBareVerse(before, written, after);
   const { text: name, book } = citation.spelling;
-  const before = lead.slice(-LOOKS_BACK);
   const exists = mayExist(places[0]);
   const hasOrdinal = !written.toLowerCase().startsWith(name.split(' ')[0]);
   if (hasOrdinal) {

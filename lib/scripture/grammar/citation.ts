@@ -102,12 +102,18 @@ export function weighPlace(place: Place, { earlier }: Citation): number {
   return isLong ? weight * WEIGHT.longRange : weight;
 }
 
+function endsInChapter({ spelling, earlier, numbers, countsVerses }: Citation) {
+  const followsName = spelling !== null && earlier.length === 0;
+  return (followsName || !countsVerses) && /^\d+$/.test(numbers);
+}
+
 /** Carries a citation over a joint, and weighs the item that this ends, if any. */
 export function addJoint(
   citation: Citation,
-  { mark, needsVerse = false, isDoubtful = false }: Joint
+  { mark, needsChapter, needsVerse = false, isDoubtful = false }: Joint
 ): { citation: Citation; weight: number } | null {
-  if (isDoubtful && (citation.earlier.length > 0 || /\D/.test(citation.numbers))) return null;
+  if (needsChapter && !endsInChapter(citation)) return null;
+  if (isDoubtful && citation.earlier.length > 0) return null;
   const joined = {
     ...citation,
     isDoubtful: citation.isDoubtful || isDoubtful,

@@ -9,7 +9,8 @@ export interface Joint {
   mark: ':' | '-' | ',' | ';';
   /** It only counts when both a chapter and a verse follow. */
   needsVerse?: boolean;
-  /** It only stands for the first colon, and may mean something else even there. */
+  /** It only counts after a number that must be a chapter. */
+  needsChapter?: boolean;
   isDoubtful?: boolean;
 }
 
@@ -102,9 +103,10 @@ function joints(): Entries {
   return [
     ...join(spaced(':'), 1, { mark: ':' }),
     ...join(['.'], 0.2, { mark: ':' }),
-    ...join(['. ', ' .', ' . ', ...verseWords], 0.05, { mark: ':' }),
-    ...join([',', ';'], 0.03, { mark: ':', isDoubtful: true }),
-    ...join([' '], 0.01, { mark: ':', isDoubtful: true }),
+    ...join(['. ', ' .', ' . '], 0.05, { mark: ':' }),
+    ...join(verseWords, 0.05, { mark: ':', needsChapter: true }),
+    ...join([',', ';'], 0.03, { mark: ':', needsChapter: true, isDoubtful: true }),
+    ...join([' '], 0.01, { mark: ':', needsChapter: true, isDoubtful: true }),
     ...join(spaced('-'), 0.6, { mark: '-' }),
     ...join([...spaced('--', '~'), ' to ', ' thru ', ' through '], 0.03, { mark: '-' }),
     ...join(spaced(','), 0.15, { mark: ',' }),

@@ -163,6 +163,12 @@ expectChips(
   Luke 15⏎Hymn 77 v. 2 → Luke 15
   Luke 15⏎sing Amazing Grace, verse 3 → Luke 15
   Luke 15⏎Hymn 77⏎v. 2 → Luke 15 | ?Luke 15:2
+  Luke 15⏎v. 2 of the hymn → Luke 15
+  Luke 15⏎app v2.1 → Luke 15
+  Luke 15⏎Elijah vs 20 prophets → Luke 15 | ?Luke 15:20
+  Luke 15⏎v. 1 v. 2 → Luke 15 | Luke 15:1 | Luke 15:2
+  Luke 15:11-32 v. 20 → Luke 15:11-32 | Luke 15:20
+  Luke 15⏎verse 16 of John 3 → Luke 15 | John 3:16
   Luke 15⏎we won 3 v 1 → Luke 15
 `
 );
@@ -179,6 +185,7 @@ expectChips(
   God is love 1⏎John 4:8 → ?1 John 4:8
   Song of⏎Songs 2:4 → Song of Songs 2:4
   as in Psalm⏎23 → Psalm 23
+  Romans⏎1 John 3 → 1 John 3
   Week 1⏎John 4:8 → John 4:8
   Genesis 1⏎John 1:1 → Genesis 1 | John 1:1
   Psalm 23:⏎1. The shepherd → Psalm 23

@@ -40,15 +40,20 @@ function spineOf(points: ArrayLike<number>, nib: Nib): number[] {
   return spine;
 }
 
-/** Adds a half circle around the spine's point `at`, facing along the unit vector (ux, uy). */
-function addCap(ring: number[], spine: number[], at: number, ux: number, uy: number) {
+/** Adds a half circle around the spine's point `at`, ending a segment that runs (dx, dy) to it. */
+function addCap(ring: number[], spine: number[], at: number, dx: number, dy: number) {
   'worklet';
   const x = spine[at];
   const y = spine[at + 1];
-  const a = ux * spine[at + 2];
-  const b = uy * spine[at + 2];
+  const share = spine[at + 2] / Math.sqrt(dx * dx + dy * dy);
+  const a = dx * share;
+  const b = dy * share;
+  // Without these two points, a long segment would taper towards its cap.
+  const isLong = share < 0.5;
+  if (isLong) ring.push(x + b - CAP * a, y - a - CAP * b);
   ring.push(x + b + CAP * a, y - a + CAP * b, x + a + CAP * b, y + b - CAP * a);
   ring.push(x + a - CAP * b, y + b + CAP * a, x - b + CAP * a, y + a + CAP * b);
+  if (isLong) ring.push(x - b - CAP * a, y + a - CAP * b);
 }
 
 /** A closed curve through the midpoints between control points. */
@@ -82,27 +87,29 @@ export function outlineOf(points: ArrayLike<number>, nib: Nib): string {
   let farSide: number[] = [];
   let ux = 1;
   let uy = 0;
+  let behind = spine[2];
   for (let at = 0; at <= last; at += 3) {
     const x = spine[at];
     const y = spine[at + 1];
     let vx = ux;
     let vy = uy;
+    let ahead = behind;
     if (at < last) {
       vx = spine[at + 3] - x;
       vy = spine[at + 4] - y;
-      const length = Math.sqrt(vx * vx + vy * vy);
-      vx /= length;
-      vy /= length;
+      ahead = Math.sqrt(vx * vx + vy * vy);
+      vx /= ahead;
+      vy /= ahead;
     }
     const turn = ux * vx + uy * vy;
-    if (at === 0) addCap(ring, spine, at, -vx, -vy);
+    if (at === 0) addCap(ring, spine, at, -vx * ahead, -vy * ahead);
     if (at === last || (at > 0 && turn < sharpest)) {
-      addCap(ring, spine, at, ux, uy);
+      addCap(ring, spine, at, ux * behind, uy * behind);
       for (let i = farSide.length - 2; i >= 0; i -= 2) ring.push(farSide[i], farSide[i + 1]);
       path += closedCurve(ring);
       ring = [];
       farSide = [];
-      addCap(ring, spine, at, -vx, -vy);
+      addCap(ring, spine, at, -vx * ahead, -vy * ahead);
     } else if (at > 0) {
       const mitre = spine[at + 2] / (1 + turn);
       const nx = (uy + vy) * mitre;
@@ -112,6 +119,7 @@ export function outlineOf(points: ArrayLike<number>, nib: Nib): string {
     }
     ux = vx;
     uy = vy;
+    behind = ahead;
   }
   return path;
 }

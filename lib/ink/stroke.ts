@@ -1,7 +1,7 @@
 import type { Body, Box } from '@/contract/bodies';
-import { boxOfPoints } from './box';
+import { boxOfPoints, joinBoxes } from './box';
 import { packPoints, unpackPoints } from './packing';
-import type { Trace } from './points';
+import { POINT_SIZE, type Trace } from './points';
 
 export const HIGHLIGHTER_OPACITY = 0.35;
 
@@ -44,3 +44,16 @@ export function byWritingOrder(a: Stroke, b: Stroke): number {
   if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
   return a.id < b.id ? -1 : 1;
 }
+
+export function moveStroke(stroke: Stroke, dx: number, dy: number): Stroke {
+  const points = stroke.points.slice();
+  for (let i = 0; i < points.length; i += POINT_SIZE) {
+    points[i] += dx;
+    points[i + 1] += dy;
+  }
+  return { ...stroke, points, box: boxOfPoints(points) };
+}
+
+/** There must be at least one. */
+export const boxOfStrokes = (strokes: readonly Stroke[]): Box =>
+  strokes.map(({ box }) => box).reduce(joinBoxes);

@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import { createCleanupStores } from './cleanup';
 import { createCoreStores } from './core';
+import { createEditorStores } from './editor';
 import { createExportStores } from './exports';
 import { createLibraryStores } from './library';
 import { createReferenceStores } from './references';
@@ -13,12 +14,14 @@ export function createStores(services: Services) {
   return {
     ...core,
     ...references,
+    ...createEditorStores(services, core),
     ...createLibraryStores(services, core),
     ...createSearchStores(services, core, references),
     ...createCleanupStores(services, core, references),
     ...createExportStores(services, core),
     ...createSyncStores(services, core),
     notebook: services.notebook,
+    device: services.device,
   };
 }
 

@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+import { type Change, recordEdits, type Step } from '@/lib/notes/steps';
+import type { CoreServices } from '@/services/core';
+
+const RETRY_MS = 2000;
+
+interface Save {
+  noteId: string;
+  step: Step;
+}
+
+interface Saves {
+  /** Some edits are only in memory, because the last try to save them failed. */
+  failing: boolean;
+  add(noteId: string, step: Step): void;
+  /** Saves what is waiting. Resolves when all is saved or a save has failed. */
+  flush(): Promise<void>;
+  /** Runs a read, and also returns the changes to the note that it may have missed. */
+  readWithUnsaved<Value>(noteId: string, read: () => Promise<Value>): Promise<[Value, Change[]]>;
+}
+
+/** Edits on their way to the database, in order. It outlives the editor, so leaving loses nothing. */
+export function createSaves({ records, device }: CoreServices) {
+  const waiting: Save[] = [];
+  const reads = new Set<Save[]>();
+  let running: Promise<void> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let letClose: (() => void) | undefined;
+
+  return createStore<Saves>()((set, get) => {
+    async function saveAll() {
+      try {
+        for (; waiting.length > 0; waiting.shift())
+          await records.edit(recordEdits(waiting[0].noteId, waiting[0].step), 'editor');
+        letClose?.();
+        letClose = undefined;
+      } catch {
+        retry = setTimeout(get().flush, RETRY_MS);
+        letClose ??= device.holdOpen?.();
+      }
+      running = undefined;
+      set({ failing: waiting.length > 0 });
+    }
+
+    return {
+      failing: false,
+      add(noteId, step) {
+        for (const list of [waiting, ...reads]) list.push({ noteId, step });
+        get().flush();
+      },
+      flush() {
+        clearTimeout(retry);
+        running ??= Promise.resolve().then(saveAll);
+        return running;
+      },
+      async readWithUnsaved(noteId, read) {
+        const unsaved = [...waiting];
+        reads.add(unsaved);
+        const value = await read().finally(() => reads.delete(unsaved));
+        return [value, unsaved.flatMap((save) => (save.noteId === noteId ? save.step : []))];
+      },
+    };
+  });
+}
+
+export type SavesStore = ReturnType<typeof createSaves>;

@@ -8,6 +8,6 @@ export async function startInBrowser(makeServices: () => Services | Promise<Serv
   if (maybeCompleteAuthSession().type === 'success') return;
   // Skia's module needs its engine to be there as it loads.
   await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
-  const { createApp } = await import('./createApp');
-  registerRootComponent(createApp(await makeServices()));
+  const { createBrowserApp } = await import('./createBrowserApp');
+  registerRootComponent(createBrowserApp(await makeServices()));
 }

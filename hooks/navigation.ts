@@ -28,7 +28,11 @@ export function useOpenNote() {
   return useCallback(
     (noteId: string, at?: Omit<InkSpot, 'noteId'>) => {
       spotlight.setState({ spot: at ? { ...at, noteId } : null });
-      navigation.navigate('Editor', { noteId });
+      const top = navigation.getState().routes.at(-1);
+      // From one note to another, Back returns to the first.
+      const fromAnother = top?.params && 'noteId' in top.params && top.params.noteId !== noteId;
+      if (fromAnother) navigation.push('Editor', { noteId });
+      else navigation.navigate('Editor', { noteId });
     },
     [navigation, spotlight]
   );

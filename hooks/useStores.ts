@@ -1,11 +1,8 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { Stores } from '@/stores';
+import { useProvided } from './useProvided';
 
 export const StoresContext = createContext<Stores | null>(null);
 
 /** Pair it with zustand's `useStore` to follow a store's state. */
-export function useStores(): Stores {
-  const stores = useContext(StoresContext);
-  if (!stores) throw new Error('No stores were provided');
-  return stores;
-}
+export const useStores = () => useProvided(StoresContext);

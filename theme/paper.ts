@@ -12,6 +12,7 @@ export const paper = {
   warningEdge: '#8A5A00',
   /** Laid over ink to point it out. */
   mark: '#2F655C2E',
+  ruler: '#DFEBE6D9',
 };
 
 export const inkColors = {

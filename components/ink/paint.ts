@@ -46,26 +46,46 @@ export interface PageContent {
   strokes: readonly Stroke[];
 }
 
-/** A picture of `area` of a page, at `scale` pixels to the unit. The caller disposes of it. */
-export function renderPage({ ruling, strokes }: PageContent, area: Box, scale: number): SkImage {
+function renderArea(
+  area: Box,
+  scale: number,
+  under: SkImage | null,
+  draw: (canvas: SkCanvas) => void
+): SkImage {
   const surface = Skia.Surface.Make(Math.round(area.w * scale), Math.round(area.h * scale));
   if (!surface) throw new Error('Out of memory for a page image');
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(paper.sheet));
+  if (under) canvas.drawImage(under, 0, 0);
   canvas.scale(scale, scale);
   canvas.translate(-area.x, -area.y);
-
-  const rule = Skia.Paint();
-  rule.setColor(Skia.Color(paper.ruling));
-  for (const height of ruleHeights(ruling)) {
-    // On whole pixels, so that every rule has the same weight.
-    const y = Math.round(height * scale) / scale;
-    canvas.drawRect({ x: 0, y, width: PAGE_WIDTH, height: RULE_THICKNESS }, rule);
-  }
-  rule.dispose();
-
-  paintStrokes(canvas, strokesIn(strokes, area));
+  draw(canvas);
   const image = surface.makeImageSnapshot();
   surface.dispose();
   return image;
+}
+
+/** An image of `area` of a page, at `scale` pixels to the unit. The caller disposes of it. */
+export function renderPage({ ruling, strokes }: PageContent, area: Box, scale: number): SkImage {
+  return renderArea(area, scale, null, (canvas) => {
+    const rule = Skia.Paint();
+    rule.setColor(Skia.Color(paper.ruling));
+    for (const height of ruleHeights(ruling)) {
+      // On whole pixels, so that every rule has the same weight.
+      const y = Math.round(height * scale) / scale;
+      canvas.drawRect({ x: 0, y, width: PAGE_WIDTH, height: RULE_THICKNESS }, rule);
+    }
+    rule.dispose();
+    paintStrokes(canvas, strokesIn(strokes, area));
+  });
+}
+
+/** A copy of an image from `renderPage`, with more strokes on top. */
+export function renderOver(
+  image: SkImage,
+  strokes: readonly Stroke[],
+  area: Box,
+  scale: number
+): SkImage {
+  return renderArea(area, scale, image, (canvas) => paintStrokes(canvas, strokes));
 }

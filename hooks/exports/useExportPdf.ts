@@ -1,3 +1,4 @@
-export function useExportPdf() {
-  return (_noteId: string) => {};
-}
+import { useStore } from 'zustand';
+import { useStores } from '../useStores';
+
+export const useExportPdf = () => useStore(useStores().pdfExport, (state) => state.exportNote);

@@ -1,5 +1,7 @@
 import type { ExportAdapters } from '.';
+import { browserFiles } from './browserFiles';
+import { browserPrinter } from './browserPrinter';
 
 export function browserExportAdapters(): ExportAdapters {
-  return {};
+  return { files: browserFiles, printer: browserPrinter };
 }

@@ -1,5 +1,7 @@
 import type { ExportAdapters } from '.';
+import { tabletFiles } from './tabletFiles';
+import { tabletPrinter } from './tabletPrinter';
 
 export function tabletExportAdapters(): ExportAdapters {
-  return {};
+  return { files: tabletFiles, printer: tabletPrinter };
 }

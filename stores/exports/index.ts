@@ -1,6 +1,8 @@
 import type { Services } from '@/services';
 import type { CoreStores } from '../core';
+import { createBackup } from './backup';
+import { createPdfExport } from './pdf';
 
-export function createExportStores(_services: Services, _core: CoreStores) {
-  return {};
+export function createExportStores(services: Services, core: CoreStores) {
+  return { ...createBackup(services, core), pdfExport: createPdfExport(services, core) };
 }

@@ -1,0 +1,37 @@
+import Share from 'lucide-react-native/icons/share';
+import { useStore } from 'zustand';
+import { Card, CardBody } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useStores } from '@/hooks/useStores';
+import { t } from '@/locales';
+import { BackupProgress } from './BackupProgress';
+import { CardButton } from './CardButton';
+import { ProblemNotice } from './ProblemNotice';
+
+export function ExportCard() {
+  const { backup, backupHistory } = useStores();
+  const { step, exportProblem, exportAll, cancel } = useStore(backup);
+  const { lastExportAt } = useStore(backupHistory);
+  return (
+    <Card title={t('backup.export.heading')} footnote={t('backup.export.footnote')}>
+      <CardBody>
+        <Text>{t('backup.export.about')}</Text>
+        <CardButton
+          label={t('backup.export.button')}
+          // Merge takes over as the main action.
+          variant={step?.name === 'review' ? 'outlined' : 'filled'}
+          glyph={Share}
+          disabled={step !== null}
+          onPress={exportAll}
+        />
+        <Text variant="small" tone="muted">
+          {lastExportAt === null
+            ? t('backup.export.never')
+            : t('backup.export.last', { date: new Date(lastExportAt) })}
+        </Text>
+      </CardBody>
+      {step?.name === 'exporting' && <BackupProgress {...step} onCancel={cancel} />}
+      {exportProblem && <ProblemNotice {...exportProblem} />}
+    </Card>
+  );
+}

@@ -13,7 +13,10 @@ export type TemplateProblem =
   | { kind: 'unsafeScheme' | 'unknownPlaceholder'; text: string };
 
 /** The colon of "example.org:8080/" starts a port. */
-const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+\/)\/*/i;
+const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+\/)/i;
+
+/** The scheme and site, which no absent placeholder may take a character from. */
+const ORIGIN = /^[^:]*:\/*([^{/?#]*[/?#])?/;
 
 /** These run code, read the device's files or start an arbitrary part of an app. */
 const UNSAFE_SCHEME =
@@ -39,7 +42,7 @@ export function templateProblem(typed: string): TemplateProblem | null {
 }
 
 /** What each placeholder stands for, before it is encoded. Null where the passage has none. */
-export function placeholderValues(passage: Passage): Record<Placeholder, string | number | null> {
+function placeholderValues(passage: Passage): Record<Placeholder, string | number | null> {
   const { book, chapter, verseStart, chapterEnd, verseEnd } = tidyPassage(passage);
   return {
     book: bookName(book),
@@ -60,13 +63,13 @@ const without = (text: string, name: Placeholder) =>
 /** The link to a passage, or null when the template has a problem. */
 export function fillTemplate(typed: string, passage: Passage): string | null {
   const template = typed.trim();
-  const [scheme] = SCHEME.exec(template) ?? [];
-  if (!scheme || templateProblem(template)) return null;
+  if (templateProblem(template)) return null;
   const values = placeholderValues(passage);
-  const rest = PLACEHOLDERS.filter((name) => values[name] === null)
-    .reduceRight(without, template.slice(scheme.length))
+  const [origin = ''] = ORIGIN.exec(template) ?? [];
+  const absent = PLACEHOLDERS.filter((name) => values[name] === null);
+  const link = (origin + absent.reduceRight(without, template.slice(origin.length)))
     .replace(KNOWN_PLACEHOLDER, (_, name: Placeholder) => encodeURIComponent(values[name] ?? ''))
     .replace(/\s/g, '%20');
   // Android matches schemes in lower case only, and keyboards like to start with a capital.
-  return scheme.toLowerCase() + rest;
+  return link.replace(SCHEME, (scheme) => scheme.toLowerCase());
 }

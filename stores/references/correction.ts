@@ -30,6 +30,9 @@ interface Correction {
   dismiss(reference: Reference): Promise<boolean>;
 }
 
+/** A few lines' worth, so that the sheet opens at once however much was lassoed. */
+const STROKES_GUESSED_AT = 200;
+
 const NO_GUESS = { text: '', candidates: [] };
 
 export function createCorrection(
@@ -45,7 +48,7 @@ export function createCorrection(
   async function guessAt(pageId: string, strokes: readonly Stroke[]): Promise<UnlinkedInk> {
     // Without the model, the writer can still pick the passage by hand.
     const { text, candidates } = await recognizer
-      .guessPassage(strokes.filter(({ tool }) => tool === 'pen'))
+      .guessPassage(strokes.filter(({ tool }) => tool === 'pen').slice(0, STROKES_GUESSED_AT))
       .catch(() => NO_GUESS);
     const box = strokes.map((stroke) => stroke.box).reduce(joinBoxes);
     return { pageId, strokeIds: strokes.map(({ id }) => id), box, rawText: text, candidates };
@@ -63,8 +66,9 @@ export function createCorrection(
       const strokes = ink.length > 0 ? ink : selected;
       const isSelection = ({ strokeIds }: Reference) =>
         strokeIds.length === strokes.length && strokes.every(({ id }) => strokeIds.includes(id));
-      const known = noteReferences.getState().byPage.get(pageId)?.find(isSelection);
-      set({ subject: known ?? (await guessAt(pageId, strokes)) });
+      const { noteId, byPage } = noteReferences.getState();
+      const subject = byPage.get(pageId)?.find(isSelection) ?? (await guessAt(pageId, strokes));
+      if (noteReferences.getState().noteId === noteId) set({ subject });
     },
 
     async confirm(subject, passage) {

@@ -12,6 +12,8 @@ const LAST_OFFSET = 0.8;
 /** Limits for rows that were written one straight after the other, and for any others. */
 const IN_ONE_GO = { gap: 7, sizeRatio: 3.5, strokesApart: 8, overlap: 1.5 };
 const ADDED_LATER = { gap: 3, sizeRatio: 2.5, offset: 0.5 };
+/** A looped "f" can dwarf the letters that it touches. */
+const IN_ONE_WORD = { gap: 0.15, sizeRatio: 6 };
 /** No gutter between columns is this narrow. */
 const WORD_GAP = 1.2;
 
@@ -37,7 +39,7 @@ function joiningCost(a: Row, b: Row, maxOffset: number, mayStartLine: (row: Row)
   const right = left === a ? b : a;
   const carriesOn =
     gap <= IN_ONE_GO.gap &&
-    sizeRatio <= IN_ONE_GO.sizeRatio &&
+    sizeRatio <= (gap <= IN_ONE_WORD.gap ? IN_ONE_WORD : IN_ONE_GO).sizeRatio &&
     (-gap <= IN_ONE_GO.overlap || offset <= ADDED_LATER.offset) &&
     writtenInOneGo(left, right);
   const fillsIn =

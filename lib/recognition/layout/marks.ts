@@ -1,6 +1,6 @@
 import { middleAt } from '../band';
 import { gapBetween } from './compareRows';
-import { isBar, type Piece } from './piece';
+import { isStraight, type Piece } from './piece';
 import type { Row } from './row';
 
 /** How far a line's marks lie from its middle and its ends. Dots of "i" fly high. */
@@ -10,7 +10,7 @@ export const MARK_REACH = { above: 1.8, below: 1.2, beside: 3 };
 const STROKES_APART = 4;
 const LATENESS_COST = 0.3;
 
-const BULLET = { gap: 0.4, drop: 0.6, height: 0.4 };
+const BULLET = { gap: 0.4, drop: 0.6, height: 0.4, width: 2.5 };
 /** Lower and longer than the foot of an "E". */
 const UNDERLINE = { drop: 0.35, width: 1.3 };
 /** Higher and longer than the bar of a "T": most often, the underline of the line above. */
@@ -44,8 +44,9 @@ export function markCost(mark: Piece, row: Row): number {
 
 export function isBullet(mark: Piece, row: Row): boolean {
   if (mark.box.x >= row.box.x) return false;
-  const { drop, gap, height } = placeMark(mark, row);
-  return gap > BULLET.gap && Math.abs(drop) < BULLET.drop && height < BULLET.height;
+  const { drop, gap, width, height } = placeMark(mark, row);
+  const isSmall = height < BULLET.height && width < BULLET.width;
+  return isSmall && gap > BULLET.gap && Math.abs(drop) < BULLET.drop;
 }
 
 /** A line drawn under, over or through writing is no part of what it says. */
@@ -54,6 +55,6 @@ export function isRule(mark: Piece, row: Row): boolean {
   return (
     (drop > UNDERLINE.drop && width > UNDERLINE.width) ||
     (drop < OVERLINE.drop && width > OVERLINE.width) ||
-    (width > RULE_WIDTH && isBar(mark))
+    (width > RULE_WIDTH && isStraight(mark))
   );
 }

@@ -22,6 +22,10 @@ const BAR_HEIGHT = 0.45;
 const BAR_CLIMB = 0.38;
 /** A wavy underline climbs as script does, but no word is this low for its width. */
 const WAVE_HEIGHT = 0.09;
+/** A straight stroke's path, at most, for each unit of its diagonal. */
+const STRAIGHT_LENGTH = 1.2;
+/** A letter of script climbs about this many times the height of its word. */
+const CLIMBS_PER_LETTER = 2;
 
 /** Strokes never change, and a page is grouped again after every pause in the writing. */
 const measured = new WeakMap<Trace, Piece>();
@@ -46,15 +50,15 @@ export function pieceOf(trace: Trace, order: number): Piece {
   return piece;
 }
 
-export const isBar = ({ box, moments, climb }: Piece) =>
+const isBar = ({ box, moments, climb }: Piece) =>
   box.h <= BAR_HEIGHT * box.w && climb <= BAR_CLIMB * moments.length;
 
 /** Dots, dashes, crossbars and underlines have no height to tell the size of their writing by. */
 export const isMark = (piece: Piece) =>
   piece.box.h <= Math.max(DOT_HEIGHT, WAVE_HEIGHT * piece.box.w) || isBar(piece);
 
-/** A letter of script climbs about this many times the height of its word. */
-const CLIMBS_PER_LETTER = 2;
+export const isStraight = ({ box, moments }: Piece) =>
+  moments.length <= STRAIGHT_LENGTH * Math.hypot(box.w, box.h);
 
 /** Roughly how many letters some strokes make, whether printed or joined up. */
 export const countLetters = (pieces: readonly Piece[]) =>

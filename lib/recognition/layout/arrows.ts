@@ -1,3 +1,5 @@
+import { growBox } from '@/lib/ink/box';
+import type { Grid } from './grid';
 import { distance, endsOf, outlineOf, type Spot } from './outline';
 import type { Piece } from './piece';
 
@@ -5,9 +7,11 @@ import type { Piece } from './piece';
 const MAX_BEND = 1.3;
 /** A head's reach as a share of the shaft. Letters such as "k" and "4" are stubby steep arrows. */
 const HEAD_REACH = { level: 0.7, steep: 0.33 };
-const STEEP = 0.67;
 /** A bent arrow points the way that its shaft runs from this far along. */
 const NECK = 0.85;
+/** An arrow is larger than all but a few letters near it. A hasty "4" has only the shape. */
+const MIN_SIZE = 1.4;
+const MAX_PEER_SHARE = 0.25;
 /** From barb to barb, in page units. */
 const MIN_SPAN = 4;
 /** The shape of a head, in spans. */
@@ -37,7 +41,7 @@ function isWedge(spots: Spot[]) {
 }
 
 function headReach(tail: Spot, tip: Spot) {
-  const isSteep = Math.abs(tip.y - tail.y) > STEEP * Math.abs(tip.x - tail.x);
+  const isSteep = Math.abs(tip.y - tail.y) > Math.abs(tip.x - tail.x);
   return (isSteep ? HEAD_REACH.steep : HEAD_REACH.level) * distance(tail, tip);
 }
 
@@ -86,15 +90,25 @@ function headAt(end: 0 | 1, shaft: Piece, neighbours: Piece[]) {
   return choices.find((choice) => isHead(choice.flatMap(outlineOf), path)) ?? [];
 }
 
-/**
- * The strokes of an arrow whose shaft is `pieces[index]`, if it is one. Left in a line, an arrow
- * after "8:2" reads as "8:2-7".
- */
-export function arrowAt(pieces: readonly Piece[], index: number): Piece[] {
+function arrowShapeAt(pieces: readonly Piece[], index: number) {
   const shaft = pieces[index];
   if (isWholeArrow(shaft)) return [shaft];
   if (shaft.moments.length > MAX_BEND * distance(...endsOf(shaft))) return [];
   const neighbours = pieces.slice(Math.max(0, index - 2), index + 3).filter((p) => p !== shaft);
   const heads = [...headAt(0, shaft, neighbours), ...headAt(1, shaft, neighbours)];
   return heads.length > 0 ? [shaft, ...heads] : [];
+}
+
+/**
+ * The strokes of an arrow whose shaft is `pieces[index]`, if it is one. Left in a line, an arrow
+ * after "8:2" reads as "8:2-7". `letters` holds each letter at its centre.
+ */
+export function arrowAt(pieces: readonly Piece[], index: number, letters: Grid<Piece>): Piece[] {
+  const arrow = arrowShapeAt(pieces, index);
+  if (arrow.length === 0) return arrow;
+  const { box } = pieces[index];
+  const size = Math.max(box.w, box.h);
+  const near = [...letters.touching(growBox(box, 2 * size))].filter((p) => !arrow.includes(p));
+  const peers = near.filter((letter) => MIN_SIZE * letter.box.h > size);
+  return peers.length > MAX_PEER_SHARE * near.length ? [] : arrow;
 }

@@ -5,10 +5,13 @@ import type { Row } from './row';
 
 /** How far a line's marks lie from its middle and its ends. Dots of "i" fly high. */
 export const MARK_REACH = { above: 1.8, below: 1.2, beside: 3 };
+const USUAL_DROP = -0.2;
 
 /** A mark goes more readily with the letters that were written just before or after it. */
 const STROKES_APART = 4;
-const LATENESS_COST = 0.3;
+const LATENESS_COST = 0.5;
+/** Without this, huge writing would claim the dots of small writing near it. */
+const SIZE_COST = 0.3;
 
 const BULLET = { gap: 0.4, drop: 0.6, height: 0.4, width: 2.5 };
 /** Lower and longer than the foot of an "E". */
@@ -32,14 +35,13 @@ export function placeMark(mark: Piece, row: Row) {
 
 export function markCost(mark: Piece, row: Row): number {
   const { drop, gap, unit } = placeMark(mark, row);
-  const across = drop < 0 ? -drop / MARK_REACH.above : drop / MARK_REACH.below;
-  const along = gap / MARK_REACH.beside;
-  if (across > 1 || along > 1 || mark.band.height > unit) return Infinity;
+  const { above, below, beside } = MARK_REACH;
+  if (-drop > above || drop > below || gap > beside || mark.band.height > unit) return Infinity;
   const isPrompt = row
-    .piecesAround(mark.band.x)
+    .piecesAround(mark.band.x, 2 * STROKES_APART)
     .some(({ order }) => Math.abs(order - mark.order) <= STROKES_APART);
-  // Without the last factor, huge writing would claim the dots of small writing near it.
-  return (across + along + (isPrompt ? 0 : LATENESS_COST)) * Math.sqrt(unit);
+  const distance = Math.abs(drop - USUAL_DROP) + gap / beside;
+  return distance + (isPrompt ? 0 : LATENESS_COST) + SIZE_COST * Math.log(unit);
 }
 
 export function isBullet(mark: Piece, row: Row): boolean {

@@ -27,9 +27,9 @@ export class Row {
     return this.pieces.slice(from, from + count);
   }
 
-  bandAt(x: number): Band {
+  bandAt(x: number, count = NEARBY): Band {
     if (this.pieces.length === 1) return this.pieces[0].band;
-    return bandOf(this.piecesAround(x).map((piece) => piece.moments));
+    return bandOf(this.piecesAround(x, count).map((piece) => piece.moments));
   }
 
   /** The height of its writing, which is the unit of every distance in a layout. */

@@ -19,7 +19,7 @@ export async function sortStrokes(strokes: readonly Trace[], pace: Pace) {
   const drawn = new Set<Piece>();
   await eachPaced(pieces, pace, (_, index) => {
     for (const piece of frameAt(pieces, index, centres)) drawn.add(piece);
-    for (const piece of arrowAt(pieces, index)) drawn.add(piece);
+    for (const piece of arrowAt(pieces, index, centres)) drawn.add(piece);
   });
 
   const letters: Piece[] = [];

@@ -5,17 +5,7 @@ import type { Sql } from '../database/database.service';
 import { textArray } from '../database/text-array';
 import { type Receipt, toMicroseconds } from './receipt';
 
-/** Every field but the body, in the order in which `merge` unnests them. */
-const ENVELOPE = [
-  'id',
-  'kind',
-  'parentId',
-  'generation',
-  'updatedAt',
-  'rev',
-  'deletedAt',
-  'inkSeen',
-] as const;
+const FIXED_FIELDS = ['id', 'kind', 'parentId'] as const;
 
 const toColumns = (records: SyncRecord[], fields: readonly (keyof SyncRecord)[]) =>
   fields.map((field) => records.map((record) => record[field]));
@@ -54,7 +44,8 @@ export class RecordsRepository {
         account,
         first,
         first + toMicroseconds(PURGE_AFTER_MS),
-        ...toColumns(records, ENVELOPE),
+        ...toColumns(records, FIXED_FIELDS),
+        ...toColumns(records, ['generation', 'updatedAt', 'rev', 'deletedAt', 'inkSeen']),
         textArray(records.map(({ body }) => body)),
       ]
     );
@@ -68,7 +59,7 @@ export class RecordsRepository {
        FROM unnest($2::text[], $3::text[], $4::text[]) AS sent (id, kind, parent_id)
        WHERE (SELECT (held.kind, held.parent_id) IS DISTINCT FROM (sent.kind, sent.parent_id)
               FROM records AS held WHERE held.account = $1 AND held.id = sent.id)`,
-      [account, ...toColumns(records, ['id', 'kind', 'parentId'])]
+      [account, ...toColumns(records, FIXED_FIELDS)]
     );
     return rows.map(({ id }) => id);
   }

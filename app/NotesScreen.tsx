@@ -1,37 +1,60 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { FlatList } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { drawThumbnail } from '@/components/library/drawThumbnail';
+import { LoadFailed } from '@/components/library/LoadFailed';
+import { LoadingCards } from '@/components/library/LoadingCards';
+import { NewNoteButton } from '@/components/library/NewNoteButton';
+import { NoteGrid } from '@/components/library/NoteGrid';
 import { NotesHeader } from '@/components/library/NotesHeader';
+import { TagFilter } from '@/components/library/TagFilter';
+import { useNoteMenu } from '@/components/library/useNoteMenu';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useNewNote } from '@/hooks/library/useNewNote';
-import { useOpenNote } from '@/hooks/navigation';
 import { useStores } from '@/hooks/useStores';
 import { t } from '@/locales';
+import { useLayout } from '@/theme/recipes';
 
 export function NotesScreen() {
-  const { notes } = useStore(useStores().noteList);
-  const openNote = useOpenNote();
-  const newNote = (
-    <Button variant="filled" glyph={Plus} label={t('notes.new')} onPress={useNewNote()} />
-  );
+  const { noteList, thumbnails } = useStores();
+  const { status, total, count, filter, filterBy, follow, reload } = useStore(noteList);
+  const { isPhone, margin } = useLayout();
+  const { menuFor, sheet } = useNoteMenu();
+  const newNote = useNewNote();
+  const hasNotes = total > 0;
+
+  useFocusEffect(follow);
+  useFocusEffect(useCallback(() => thumbnails.drawAhead(drawThumbnail), [thumbnails]));
+
+  function content() {
+    if (status === 'loading') return <LoadingCards />;
+    if (status === 'failed') return <LoadFailed onRetry={reload} />;
+    if (count > 0) return <NoteGrid key={filter?.id} menuFor={menuFor} />;
+    return filter ? (
+      <EmptyState title={t('notes.emptyFilter')}>
+        <Button label={t('notes.clearFilter')} onPress={() => filterBy(null)} />
+      </EmptyState>
+    ) : (
+      <EmptyState title={t('notes.empty.title')} message={t('notes.empty.message')}>
+        <NewNoteButton onPress={newNote} />
+      </EmptyState>
+    );
+  }
+
   return (
     <Screen>
-      <NotesHeader>{!!notes?.length && newNote}</NotesHeader>
-      <SyncBanner />
-      {notes?.length === 0 ? (
-        <EmptyState title={t('notes.empty.title')} message={t('notes.empty.message')}>
-          {newNote}
-        </EmptyState>
-      ) : (
-        <FlatList
-          data={notes}
-          renderItem={({ item }) => <Row label={item.title} onPress={() => openNote(item.id)} />}
-        />
-      )}
+      <NotesHeader>{hasNotes && !isPhone && <NewNoteButton onPress={newNote} />}</NotesHeader>
+      <View style={{ paddingHorizontal: margin }}>
+        <SyncBanner />
+      </View>
+      {hasNotes && <TagFilter />}
+      {content()}
+      {hasNotes && isPhone && <NewNoteButton floating onPress={newNote} />}
+      {sheet}
     </Screen>
   );
 }

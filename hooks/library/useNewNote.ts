@@ -4,7 +4,7 @@ import { useStores } from '../useStores';
 
 /** Makes a note and opens it. A second tap, before or as the editor arrives, does nothing. */
 export function useNewNote() {
-  const { noteActions } = useStores();
+  const { noteActions, noteList } = useStores();
   const navigation = useAppNavigation();
   const openNote = useOpenNote();
   const making = useRef(false);
@@ -13,7 +13,10 @@ export function useNewNote() {
     if (making.current || !navigation.isFocused()) return;
     making.current = true;
     const noteId = await noteActions.create();
-    if (noteId) openNote(noteId);
     making.current = false;
+    if (!noteId) return;
+    // The note has no tags yet, so under a filter it would seem lost.
+    noteList.getState().filterBy(null);
+    openNote(noteId);
   };
 }

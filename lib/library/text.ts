@@ -13,3 +13,7 @@ export const foldCase = (text: string) =>
     .toLowerCase()
     .replaceAll('ς', 'σ')
     .normalize('NFC');
+
+/** How many characters `text` is over `limit` once tidied. Every script gets the same room. */
+export const excessOver = (limit: number, text: string) =>
+  Math.max(0, [...tidyText(text)].length - limit);

@@ -1,6 +1,14 @@
 import type { CoreServices } from '../core';
-import { createNotes } from './notes';
+import { createListing } from './listing';
+import { createNoteEdits } from './noteEdits';
+import { createThumbnailCache } from './thumbnailCache';
+import { createTrash } from './trash';
 
 export function createLibraryServices(core: CoreServices) {
-  return { notes: createNotes(core) };
+  return {
+    listing: createListing(core.database),
+    notes: createNoteEdits(core),
+    thumbnails: createThumbnailCache(core.database),
+    trash: createTrash(core),
+  };
 }

@@ -1,16 +1,19 @@
-import { createStore } from 'zustand/vanilla';
-import { t } from '@/locales';
 import type { Services } from '@/services';
 import type { CoreStores } from '../core';
+import { createNoteActions } from './noteActions';
+import { createNoteList } from './noteList';
+import { createTagEditor } from './tagEditor';
+import { createThumbnails } from './thumbnails';
+import { createTrashList } from './trashList';
 
-export function createLibraryStores({ library, changes }: Services, core: CoreStores) {
-  const noteList = createStore<{ notes: { id: string; title: string }[] | null }>()(() => ({
-    notes: null,
-  }));
-  const load = async () => noteList.setState({ notes: await library.notes.list() });
-  core.whenReady(load);
-  changes.subscribe(({ touches }) => touches('note') && load());
-  const create = () =>
-    library.notes.create(t('notes.untitled'), core.writing.getState().defaultRuling);
-  return { noteList, noteActions: { create } };
+export function createLibraryStores(services: Services, core: CoreStores) {
+  const noteList = createNoteList(services);
+  return {
+    noteList,
+    noteActions: createNoteActions(services, core),
+    thumbnails: createThumbnails(services, core),
+    trashList: createTrashList(services),
+    openTagEditor: (note: { id: string; tagIds: string[] }) =>
+      createTagEditor(services, core, note, noteList.getState().tags),
+  };
 }

@@ -1,0 +1,9 @@
+export const DAYS_IN_TRASH = 30;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** From 1 to `DAYS_IN_TRASH`, even if the deleting tablet's clock was wrong or the purge is late. */
+export function daysLeft(deletedAt: string, now: number): number {
+  const daysGone = Math.floor((now - Date.parse(deletedAt)) / DAY_MS);
+  return Math.min(DAYS_IN_TRASH, Math.max(1, DAYS_IN_TRASH - daysGone));
+}

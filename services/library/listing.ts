@@ -1,0 +1,55 @@
+import { parseBody, type Ruling } from '@/contract/bodies';
+import type { Span } from '@/lib/library/grid';
+import { sortTags, type Tag } from '@/lib/library/tags';
+import type { Database } from '../database/Database';
+
+export interface ListedNote {
+  id: string;
+  title: string;
+  tagIds: string[];
+  ruling: Ruling;
+  /** When anything in the note last changed. */
+  changedAt: string;
+  /** Null while the note has no stored page. */
+  firstPageId: string | null;
+}
+
+type NoteRow = Pick<ListedNote, 'id' | 'title' | 'changedAt' | 'firstPageId'> & { body: string };
+
+/** Reads the note list a stretch at a time. */
+export function createListing(database: Database) {
+  return {
+    /** The tags that live notes use, and how many notes each filter holds. */
+    async filters(): Promise<{ tags: Tag[]; counts: Map<string, number> }> {
+      const rows = await database.all<{ id: string; count: number; body: string | null }>(
+        `SELECT tagId AS id, count(*) AS count,
+           (SELECT body FROM records WHERE id = tagId) AS body
+         FROM note_lists GROUP BY tagId`
+      );
+      const tags = rows.flatMap(({ id, body }) => {
+        const tag = parseBody('tag', body);
+        return tag ? [{ id, ...tag }] : [];
+      });
+      return { tags: sortTags(tags), counts: new Map(rows.map(({ id, count }) => [id, count])) };
+    },
+
+    /** A stretch of the notes under a tag or `ALL_NOTES`, newest first. */
+    async notes(tagId: string, { first, end }: Span): Promise<ListedNote[]> {
+      const rows = await database.all<NoteRow>(
+        `SELECT id, changedAt, body, ifnull(title, '') AS title,
+           (SELECT id FROM live_pages WHERE noteId = live_notes.id ORDER BY position, id LIMIT 1)
+             AS firstPageId
+         FROM live_notes WHERE id IN (
+           SELECT noteId FROM note_activity CROSS JOIN note_lists USING (noteId) WHERE tagId = ?
+           ORDER BY changedAt DESC, note_activity.noteId DESC LIMIT ? OFFSET ?
+         ) ORDER BY +changedAt DESC, id DESC`,
+        [tagId, end - first, first]
+      );
+      return rows.map(({ body, ...note }) => {
+        // A note that this release cannot read in full still gets its card.
+        const fields = parseBody('note', body);
+        return { ...note, tagIds: fields?.tagIds ?? [], ruling: fields?.ruling ?? 'none' };
+      });
+    },
+  };
+}

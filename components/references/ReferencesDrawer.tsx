@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -25,7 +24,6 @@ export function ReferencesDrawer({ noteId, onClose }: { noteId: string; onClose(
   const { spotlight } = useStores();
   const { width, isPhone } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [correcting, setCorrecting] = useState<Reference | null>(null);
   const isDocked = width - WIDTH >= LEAST_BESIDE;
   const title = t('references.title');
@@ -45,11 +43,9 @@ export function ReferencesDrawer({ noteId, onClose }: { noteId: string; onClose(
 
   if (isPhone) {
     return (
-      isFocused && (
-        <Sheet holdsList title={title} onClose={onClose}>
-          <View style={styles.inSheet}>{content}</View>
-        </Sheet>
-      )
+      <Sheet holdsList title={title} onClose={onClose}>
+        <View style={styles.inSheet}>{content}</View>
+      </Sheet>
     );
   }
   return (

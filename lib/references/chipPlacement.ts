@@ -4,6 +4,7 @@ import { strokesIn } from '@/lib/ink/layers';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '@/lib/ink/page';
 import { POINT_SIZE } from '@/lib/ink/points';
 import type { Stroke } from '@/lib/ink/stroke';
+import { clamp } from '@/lib/stage/camera';
 
 /** Everything here is in page units. */
 export interface ChipRequest {
@@ -23,7 +24,19 @@ const GAP = 6;
 /** What is left free after a reference, since the pen goes there next. */
 const WRITING_ROOM = 80;
 
-const within = (value: number, most: number) => Math.max(0, Math.min(value, most));
+const STRIP_HEIGHT = 48;
+
+const stripAt = (y: number) => (y > 0 ? Math.min(y, PAGE_HEIGHT) / STRIP_HEIGHT : 0) | 0;
+
+/** The strokes that reach into each strip across the page, so that a spot is held against few. */
+function inStrips(ink: readonly Stroke[]): Stroke[][] {
+  const strips = Array.from({ length: stripAt(PAGE_HEIGHT) + 1 }, (): Stroke[] => []);
+  for (const stroke of ink) {
+    const last = stripAt(stroke.box.y + stroke.box.h + GAP / 2);
+    for (let at = stripAt(stroke.box.y - GAP / 2); at <= last; at++) strips[at].push(stroke);
+  }
+  return strips;
+}
 
 /** By its segments, since a frame drawn around some writing has paper inside it. */
 function crosses({ points, width }: Stroke, spot: Box): boolean {
@@ -38,7 +51,7 @@ function crosses({ points, width }: Stroke, spot: Box): boolean {
 }
 
 const levelWith = (anchor: Box, h: number) =>
-  within(anchor.y + (anchor.h - h) / 2, PAGE_HEIGHT - h);
+  clamp(anchor.y + (anchor.h - h) / 2, 0, PAGE_HEIGHT - h);
 
 /** Above the reference, left of it, then at the right edge of its line. */
 function usualSpots(anchor: Box, w: number, h: number): Box[] {
@@ -46,23 +59,18 @@ function usualSpots(anchor: Box, w: number, h: number): Box[] {
   const above = anchor.y - GAP - h;
   const y = levelWith(anchor, h);
   return [
-    { x: within(anchor.x, rightmost), y: above, w, h },
-    { x: within(anchor.x + anchor.w - w, rightmost), y: above, w, h },
+    { x: clamp(anchor.x, 0, rightmost), y: above, w, h },
+    { x: clamp(anchor.x + anchor.w - w, 0, rightmost), y: above, w, h },
     { x: anchor.x - GAP - w, y, w, h },
     { x: rightmost, y, w, h },
   ];
 }
 
-/** All along the reference's line and the one above it, nearest first. */
-function crowdedSpots(anchor: Box, side: number): Box[] {
-  const spots: Box[] = [];
-  for (let x = PAGE_WIDTH - GAP - side; x >= 0; x -= side + GAP) {
-    for (const y of [anchor.y - GAP - side, levelWith(anchor, side)]) {
-      spots.push({ x, y, w: side, h: side });
-    }
-  }
-  return spots.sort((a, b) => Math.abs(a.x - anchor.x) - Math.abs(b.x - anchor.x));
-}
+const spotsAlong = (first: Box): Box[] =>
+  Array.from({ length: PAGE_WIDTH / (first.w + GAP) }, (_, at) => ({
+    ...first,
+    x: at * (first.w + GAP),
+  }));
 
 /** Finds each chip the first spot that is free of ink and of the chips before it. */
 export function placeChips(
@@ -71,23 +79,31 @@ export function placeChips(
   height: number
 ): ChipSpot[] {
   const placed: ChipSpot[] = [];
+  const strips = inStrips(ink);
+  const isInked = (spot: Box) =>
+    strips
+      .slice(stripAt(spot.y), stripAt(spot.y + spot.h) + 1)
+      .some((strip) => strokesIn(strip, spot).some((stroke) => crosses(stroke, spot)));
 
   function place({ anchor, width }: ChipRequest): ChipSpot {
-    const nearby = strokesIn(ink, { ...growBox(anchor, height + GAP), x: 0, w: PAGE_WIDTH });
     const inPensWay = { ...anchor, w: anchor.w + WRITING_ROOM };
     const isAllowed = (spot: Box) =>
       spot.x >= 0 &&
       spot.y >= 0 &&
       !boxesOverlap(spot, inPensWay) &&
       !placed.some(({ box }) => boxesOverlap(spot, box));
-    const isFree = (spot: Box) =>
-      isAllowed(spot) && !strokesIn(nearby, spot).some((stroke) => crosses(stroke, spot));
+    const isFree = (spot: Box) => isAllowed(spot) && !isInked(spot);
 
     const box = usualSpots(anchor, width, height).find(isFree);
     if (box) return { box, isIcon: false };
-    const usual = usualSpots(anchor, height, height);
-    const anywhere = [...usual, ...crowdedSpots(anchor, height)];
-    const icon = anywhere.find(isFree) ?? anywhere.find(isAllowed) ?? usual[usual.length - 1];
+    const inMargin = { x: 0, y: levelWith(anchor, height), w: height, h: height };
+    const spots = [...usualSpots(anchor, height, height), inMargin];
+    // If it must cover ink, the edges of the page hold the least.
+    const icon =
+      spots.find(isFree) ??
+      spots.findLast(isAllowed) ??
+      spotsAlong(inMargin).find(isAllowed) ??
+      inMargin;
     return { box: icon, isIcon: true };
   }
 

@@ -1,8 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Passage } from '@/contract/passage';
-import { joinBoxes } from '@/lib/ink/box';
-import { splitLayers } from '@/lib/ink/layers';
-import type { Stroke } from '@/lib/ink/stroke';
+import { boxOfStrokes, type Stroke } from '@/lib/ink/stroke';
 import type { Reference } from '@/lib/references/reference';
 import { type ReadInk, verdictOn } from '@/lib/references/verdicts';
 import { isInCanon } from '@/lib/scripture/canon';
@@ -50,7 +48,7 @@ export function createCorrection(
     const { text, candidates } = await recognizer
       .guessPassage(strokes.filter(({ tool }) => tool === 'pen').slice(0, STROKES_GUESSED_AT))
       .catch(() => NO_GUESS);
-    const box = strokes.map((stroke) => stroke.box).reduce(joinBoxes);
+    const box = boxOfStrokes(strokes);
     return { pageId, strokeIds: strokes.map(({ id }) => id), box, rawText: text, candidates };
   }
 
@@ -59,11 +57,7 @@ export function createCorrection(
     open: (subject) => set({ subject }),
     close: () => set({ subject: null }),
 
-    async link(pageId, selected) {
-      if (selected.length === 0) return;
-      // A highlight left behind must not keep the chip of erased words alive.
-      const { ink } = splitLayers(selected);
-      const strokes = ink.length > 0 ? ink : selected;
+    async link(pageId, strokes) {
       const isSelection = ({ strokeIds }: Reference) =>
         strokeIds.length === strokes.length && strokes.every(({ id }) => strokeIds.includes(id));
       const { noteId, byPage } = noteReferences.getState();

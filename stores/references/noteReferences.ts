@@ -58,8 +58,7 @@ export function createNoteReferences(services: Services, core: CoreStores, reade
     }
   }
 
-  async function loadPages(noteId: string, firstPageIds: readonly string[] = []) {
-    await loadCached(noteId, firstPageIds);
+  async function loadPages(noteId: string) {
     const pageIds = (await services.notebook.pages(noteId)).map(({ id }) => id);
     if (!isOpen(noteId)) return;
     arrange(pageIds);
@@ -85,7 +84,9 @@ export function createNoteReferences(services: Services, core: CoreStores, reade
       return;
     }
     set({ ...CLOSED, noteId });
-    refresh(noteId, loadPages(noteId, pageIds));
+    // The chips on screen come first, since the rest takes longer in a longer note.
+    const loadTheRest = () => refresh(noteId, loadPages(noteId));
+    loadCached(noteId, pageIds).then(loadTheRest, loadTheRest);
     // If this fails, the first reading loads the model again and reports.
     recognizer.warmUp(core.createPace()).catch(() => {});
   }

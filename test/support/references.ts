@@ -7,6 +7,7 @@ import { createReferenceStores } from '@/stores/references';
 import { openCore } from './device';
 import { fixedText, fixedTextRecognizer } from './fixedText';
 import { saveNote } from './notes';
+import { until } from './until';
 
 /** `links.opened` collects what would have gone to a Bible app. */
 export function testReferenceAdapters(recognizer = fixedTextRecognizer()) {
@@ -45,8 +46,8 @@ export async function openReferences(adapters = testReferenceAdapters(), storage
 
   /** The open note's references, once the reader has caught up. */
   async function settled() {
+    await until(() => noteReferences.getState().status !== 'reading');
     await reader.read(noteReferences.getState().noteId);
-    await services.database.all('SELECT 1');
     return noteReferences.getState().references;
   }
 

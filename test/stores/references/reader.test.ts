@@ -120,7 +120,7 @@ describe('the queue', () => {
   test('sets another note aside for the open one, and then finishes it', async () => {
     const { services, stores, recognizer, openNote } = await openReferences();
     const other = await saveTextNote(services, ['old one', 'old two']);
-    duringNextReading(recognizer, () => openNote('open'));
+    duringNextReading(recognizer, () => openNote('open').then(services.device.nextTurn));
     expect(await stores.reader.read(other.noteId)).toBe(true);
     expect(recognizer.linesRead).toEqual(['open', 'old one', 'old two']);
   });
@@ -149,7 +149,6 @@ describe('the cache', () => {
     const second = await openReferences(adapters, first.services);
     const backlog = await second.services.references.readings.backlog();
     second.stores.noteReferences.getState().show({ noteId, pageIds: [pageIds[0]] });
-    await until(() => second.stores.noteReferences.getState().status === 'read');
     expect(await second.chips()).toEqual(['John 3:16', 'Psalm 23']);
     return { backlog: backlog.map(({ pages }) => pages), read: adapters.recognizer.linesRead };
   }

@@ -114,7 +114,7 @@ describe('linking lassoed ink', () => {
       await openWith('Mark 3');
     await dismiss(reference);
     await chips();
-    await link(pageId, [...ink, ...fixedText('x', { tool: 'highlighter' })]);
+    await link(pageId, ink);
     const { subject } = stores.correction.getState();
     expect(subject).toMatchObject({ rawText: 'Mark 3', strokeIds: reference.strokeIds });
     await confirm(subject, subject.candidates[0]);

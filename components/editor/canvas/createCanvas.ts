@@ -89,7 +89,10 @@ export function createCanvas(
     paintDue = true;
     await device.nextTurn();
     paintDue = false;
-    if (!running) return;
+    if (running) paint();
+  }
+
+  function paint() {
     const { camera, scale } = view.getState();
     const first = pageAt(camera, 0);
     // The pages in view first, then one each way.
@@ -115,7 +118,9 @@ export function createCanvas(
     if (state.tool !== before.tool) stage.setKit(kit());
     if (state.rulerShown !== before.rulerShown) stage.showRuler(state.rulerShown);
     if (state.reveal && state.reveal !== before.reveal) reveal(state.reveal);
-    paintSoon();
+    // The very next contact may be a drag of the new selection.
+    if (state.selection && state.selection !== before.selection) paint();
+    else paintSoon();
   }
 
   return {

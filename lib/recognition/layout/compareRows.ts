@@ -1,10 +1,8 @@
 import type { Box } from '@/contract/bodies';
-import type { Band } from '../band';
 import type { Row } from './row';
 
 /** The steepest slope allowed for in writing that is too short to show its own. */
 const UNSEEN_SLOPE = 0.3;
-const FACING_STROKES = 4;
 
 /** How two rows lie where they meet. Distances are in heights of the taller. */
 interface Comparison {
@@ -12,8 +10,6 @@ interface Comparison {
   gap: number;
   /** Across the writing, from middle to middle. */
   offset: number;
-  /** The offset between just the strokes that face each other, which a wrong slope hardly moves. */
-  step: number;
   /** How much of the offset may be only a slope. */
   leeway: number;
   /** The taller's height over the other's tallest letter, since "Ja" is followed by "mes". */
@@ -30,12 +26,11 @@ export function compareRows(a: Row, b: Row): Comparison {
   const height = Math.max(bandA.height, bandB.height);
   const lower = bandA.height < bandB.height ? a : b;
   const { slope, trust } = bandA.trust > bandB.trust ? bandA : bandB;
-  const across = (from: Band, to: Band) => Math.abs(to.y - from.y - slope * (to.x - from.x));
+  const apart = bandB.x - bandA.x;
   return {
     gap: gap / height,
-    offset: across(bandA, bandB) / height,
-    step: across(a.bandAt(x, FACING_STROKES), b.bandAt(x, FACING_STROKES)) / height,
-    leeway: (UNSEEN_SLOPE * (1 - trust) * Math.abs(bandB.x - bandA.x)) / height,
+    offset: Math.abs(bandB.y - bandA.y - slope * apart) / height,
+    leeway: (UNSEEN_SLOPE * (1 - trust) * Math.abs(apart)) / height,
     sizeRatio: height / Math.max(...lower.piecesAround(x).map(({ box }) => box.h)),
   };
 }

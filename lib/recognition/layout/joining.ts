@@ -33,8 +33,8 @@ function writtenInOneGo(left: Row, right: Row) {
 }
 
 function joiningCost(a: Row, b: Row, maxOffset: number, mayStartLine: (row: Row) => boolean) {
-  const { gap, offset, step, leeway, sizeRatio } = compareRows(a, b);
-  if (Math.min(offset - leeway, step) > maxOffset) return Infinity;
+  const { gap, offset, leeway, sizeRatio } = compareRows(a, b);
+  if (offset > maxOffset + leeway) return Infinity;
   const left = a.box.x < b.box.x ? a : b;
   const right = left === a ? b : a;
   const carriesOn =

@@ -10,6 +10,8 @@ export interface Piece {
   order: number;
   box: Box;
   moments: Moments;
+  /** Its moments without the slant of a single letter, which would pass for a line's slope. */
+  body: Moments;
   band: Band;
   /** How far the pen went up and down. */
   climb: number;
@@ -26,6 +28,7 @@ const WAVE_HEIGHT = 0.09;
 const STRAIGHT_LENGTH = 1.2;
 /** A letter of script climbs about this many times the height of its word. */
 const CLIMBS_PER_LETTER = 2;
+const WORD_CLIMBS = 3;
 
 /** Strokes never change, and a page is grouped again after every pause in the writing. */
 const measured = new WeakMap<Trace, Piece>();
@@ -44,8 +47,11 @@ export function pieceOf(trace: Trace, order: number): Piece {
   if (known) return known.order === order ? known : { ...known, order };
   const { points } = trace;
   const moments = momentsOf(points);
-  const band = bandOf([moments]);
-  const piece = { trace, order, box: boxOfPoints(points), moments, band, climb: climbOf(points) };
+  const box = boxOfPoints(points);
+  const climb = climbOf(points);
+  const isWord = climb > WORD_CLIMBS * box.h && box.w > box.h;
+  const body = isWord ? moments : { ...moments, xy: (moments.x * moments.y) / moments.length };
+  const piece = { trace, order, box, moments, body, band: bandOf([body]), climb };
   measured.set(trace, piece);
   return piece;
 }

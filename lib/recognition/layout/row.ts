@@ -29,7 +29,7 @@ export class Row {
 
   bandAt(x: number, count = NEARBY): Band {
     if (this.pieces.length === 1) return this.pieces[0].band;
-    return bandOf(this.piecesAround(x, count).map((piece) => piece.moments));
+    return bandOf(this.piecesAround(x, count).map((piece) => piece.body));
   }
 
   /** The height of its writing, which is the unit of every distance in a layout. */

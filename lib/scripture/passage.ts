@@ -4,9 +4,11 @@ import { bookName, bookOrder } from './books';
 /** More than any verse number that can be written. */
 const CHAPTER_SPAN = 10_000;
 
-const startOf = ({ chapter, verseStart }: Passage) => chapter * CHAPTER_SPAN + (verseStart ?? 0);
+/** Where a passage starts and ends within its book, as numbers that only serve to compare. */
+export const startOf = ({ chapter, verseStart }: Passage) =>
+  chapter * CHAPTER_SPAN + (verseStart ?? 0);
 
-const endOf = ({ chapter, verseStart, chapterEnd, verseEnd }: Passage) =>
+export const endOf = ({ chapter, verseStart, chapterEnd, verseEnd }: Passage) =>
   (chapterEnd ?? chapter) * CHAPTER_SPAN + (verseEnd ?? verseStart ?? CHAPTER_SPAN - 1);
 
 /** Only a passage's own fields, without an end that repeats its start. */

@@ -15,6 +15,8 @@ export async function serveProduction(port = 0) {
     .use((_request, response) => response.sendFile('index.html', { root: BUILD }))
     .listen(port, 'localhost');
   await once(server, 'listening');
+  // A bench takes any port, and the server must not keep it running.
+  if (port === 0) server.unref();
   return { url: `http://localhost:${server.address().port}`, close: () => server.close() };
 }
 

@@ -1,12 +1,11 @@
 import { boxOfPoints } from './box';
 import { strokesSwept } from './erasing';
-import { strokesIn } from './layers';
 import { POINT_SIZE, type Points } from './points';
 import type { Stroke } from './stroke';
 
-/** A stroke is taken when at most two of seven points along it lie outside the loop. */
-const PROBES = 7;
-const MOST_OUTSIDE = 2;
+/** A stroke is taken when at most one of four points along it lies outside the loop. */
+const PROBES = 4;
+const MOST_OUTSIDE = 1;
 /** A smaller loop is a tap, which takes the top stroke under it. */
 const TAP_SIZE = 8;
 
@@ -36,20 +35,21 @@ export function strokesLassoed(strokes: readonly Stroke[], loop: Points): Stroke
   }
   const rows = crossingsByRow(loop, top, Math.ceil(bounds.h) + 1);
   const nowhere: number[] = [];
+  const size = POINT_SIZE;
 
-  return strokesIn(strokes, bounds).filter(({ points }) => {
-    const size = POINT_SIZE;
+  return strokes.filter(({ points }) => {
     const stride = points.length / size / PROBES;
+    let inside = 0;
     let outside = 0;
-    for (let probe = 0.5; probe < PROBES && outside <= MOST_OUTSIDE; probe++) {
-      const at = ((probe * stride) | 0) * size;
+    while (outside <= MOST_OUTSIDE) {
+      const at = (((inside + outside + 0.5) * stride) | 0) * size;
       const crossings = rows[(points[at + 1] - top + 0.5) | 0] ?? nowhere;
       const probeX = points[at];
-      let isInside = false;
-      for (let i = crossings.length - 1; i >= 0; i--)
-        if (crossings[i] < probeX) isInside = !isInside;
-      if (!isInside) outside++;
+      let passed = 0;
+      for (let i = crossings.length - 1; i >= 0; i--) if (crossings[i] < probeX) passed++;
+      if (passed % 2 === 0) outside++;
+      else if (++inside === PROBES - MOST_OUTSIDE) return true;
     }
-    return outside <= MOST_OUTSIDE;
+    return false;
   });
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PressArea } from '@/components/ui/PressArea';
 import { Text } from '@/components/ui/Text';
 import { toggleState } from '@/components/ui/toggleState';
@@ -12,6 +13,7 @@ import {
   pressKey,
 } from '@/lib/references/draft';
 import { BOOKS, bookOrder } from '@/lib/scripture/books';
+import { clamp } from '@/lib/stage/camera';
 import { t } from '@/locales';
 import { themedStyles, useLayout } from '@/theme/recipes';
 import { radius, size, space } from '@/theme/tokens';
@@ -22,16 +24,21 @@ import { problemMessage, rangeHint } from './wording';
 const KEY_ROW = size.target + space.xs;
 
 /** What the rest of the sheet takes of the window. */
-const SURROUNDINGS = 510;
+const SURROUNDINGS = 436;
 
-/** Room for the digit pad at least, and for the whole Old Testament at most. */
-const panelHeight = (window: number) =>
-  Math.max(4 * KEY_ROW, Math.min(window - SURROUNDINGS, 8 * KEY_ROW + space.xs));
+/** Room for the digit pad at least. Half a row of books shows that the rest scroll. */
+function usePanelHeight() {
+  const { height, isPhone } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const rows = Math.round((height - top - bottom - SURROUNDINGS) / KEY_ROW) - 0.5;
+  return clamp(rows, 4.5, isPhone ? 9 : 8) * KEY_ROW;
+}
 
 /** The Book, Chapter, From and To fields, over a panel that fills in the chosen one. */
 export function PassagePicker({ draft, onChange }: { draft: Draft; onChange(next: Draft): void }) {
   const styles = useStyles();
-  const { height, isPhone } = useLayout();
+  const { isPhone } = useLayout();
+  const height = usePanelHeight();
   const { fault } = judgeDraft(draft);
   const [field, setField] = useState(fault?.field ?? (draft.book ? 'chapter' : 'book'));
   /** The draft as the last key left it. After any other change, the next digit starts afresh. */
@@ -92,7 +99,7 @@ export function PassagePicker({ draft, onChange }: { draft: Draft; onChange(next
       >
         {fault ? problemMessage(fault.problem) : rangeHint(draft, field)}
       </Text>
-      <View style={{ height: panelHeight(height) }}>
+      <View style={{ height }}>
         {field === 'book' ? (
           <BookGrid chosen={draft.book} onPick={pickBook} />
         ) : (

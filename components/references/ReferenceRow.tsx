@@ -35,7 +35,6 @@ export function ReferenceRow({ reference, ...actions }: RowActions & { reference
   const remark = remarkOn(reference);
   const isAmber = needsCheck(reference);
   const correct = () => actions.onCorrect(reference);
-  const correctLabel = t('references.correct', { passage });
   return (
     <View style={styles.row}>
       <View style={styles.line}>
@@ -56,15 +55,24 @@ export function ReferenceRow({ reference, ...actions }: RowActions & { reference
           <InkCrop pageId={pageId} box={box} strokeIds={strokeIds} height={size.target} />
         </PressArea>
         {isAmber ? (
-          <PressArea aria-label={correctLabel} onPress={correct} style={styles.check}>
+          <PressArea
+            aria-label={t('references.review', { passage })}
+            onPress={correct}
+            style={styles.check}
+          >
             <Icon glyph={TriangleAlert} color={paper.text} small />
             <Text variant="captionStrong" style={styles.onAmber}>
-              {t('references.correctShort')}
+              {t('references.reviewShort')}
             </Text>
           </PressArea>
         ) : (
           <View style={styles.buttons}>
-            <IconButton label={correctLabel} glyph={Pencil} tone="muted" onPress={correct} />
+            <IconButton
+              label={t('references.correct', { passage })}
+              glyph={Pencil}
+              tone="muted"
+              onPress={correct}
+            />
             <IconButton
               label={t('references.open', { passage })}
               glyph={ExternalLink}

@@ -1,10 +1,9 @@
 import type { Box } from '@/contract/bodies';
-import { boxesOverlap, growBox } from '@/lib/ink/box';
-import { strokesIn } from '@/lib/ink/layers';
+import { boxesOverlap } from '@/lib/ink/box';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '@/lib/ink/page';
-import { POINT_SIZE } from '@/lib/ink/points';
 import type { Stroke } from '@/lib/ink/stroke';
 import { clamp } from '@/lib/stage/camera';
+import { inkedSpots } from './inkedSpots';
 
 /** Everything here is in page units. */
 export interface ChipRequest {
@@ -24,32 +23,6 @@ const GAP = 6;
 /** What is left free after a reference, since the pen goes there next. */
 const WRITING_ROOM = 80;
 
-const STRIP_HEIGHT = 48;
-
-const stripAt = (y: number) => (y > 0 ? Math.min(y, PAGE_HEIGHT) / STRIP_HEIGHT : 0) | 0;
-
-/** The strokes that reach into each strip across the page, so that a spot is held against few. */
-function inStrips(ink: readonly Stroke[]): Stroke[][] {
-  const strips = Array.from({ length: stripAt(PAGE_HEIGHT) + 1 }, (): Stroke[] => []);
-  for (const stroke of ink) {
-    const last = stripAt(stroke.box.y + stroke.box.h + GAP / 2);
-    for (let at = stripAt(stroke.box.y - GAP / 2); at <= last; at++) strips[at].push(stroke);
-  }
-  return strips;
-}
-
-/** By its segments, since a frame drawn around some writing has paper inside it. */
-function crosses({ points, width }: Stroke, spot: Box): boolean {
-  const { x, y, w, h } = growBox(spot, Math.min(width, GAP) / 2);
-  for (let to = 0, from = 0; to < points.length; from = to, to += POINT_SIZE) {
-    if (points[from] < x && points[to] < x) continue;
-    if (points[from] > x + w && points[to] > x + w) continue;
-    if (points[from + 1] < y && points[to + 1] < y) continue;
-    if (points[from + 1] <= y + h || points[to + 1] <= y + h) return true;
-  }
-  return false;
-}
-
 const levelWith = (anchor: Box, h: number) =>
   clamp(anchor.y + (anchor.h - h) / 2, 0, PAGE_HEIGHT - h);
 
@@ -66,47 +39,66 @@ function usualSpots(anchor: Box, w: number, h: number): Box[] {
   ];
 }
 
-const spotsAlong = (first: Box): Box[] =>
-  Array.from({ length: PAGE_WIDTH / (first.w + GAP) }, (_, at) => ({
-    ...first,
-    x: at * (first.w + GAP),
+/** For an icon that has to cover something: from just before its own ink to the end of it. */
+const spotsOn = (anchor: Box, side: number): Box[] =>
+  [0, 0.25, 0.5, 0.75, 1].map((along) => ({
+    x: clamp(anchor.x + along * anchor.w - side, 0, PAGE_WIDTH - side),
+    y: levelWith(anchor, side),
+    w: side,
+    h: side,
   }));
 
-/** Finds each chip the first spot that is free of ink and of the chips before it. */
+/** From the middle of a spot to the nearest point of some ink. */
+function distance(spot: Box, { x, y, w, h }: Box): number {
+  const fromX = spot.x + spot.w / 2;
+  const fromY = spot.y + spot.h / 2;
+  return Math.hypot(fromX - clamp(fromX, x, x + w), fromY - clamp(fromY, y, y + h));
+}
+
+/** Finds each chip the first spot that is free of ink and of other chips. */
 export function placeChips(
   requests: readonly ChipRequest[],
   ink: readonly Stroke[],
   height: number
 ): ChipSpot[] {
-  const placed: ChipSpot[] = [];
-  const strips = inStrips(ink);
-  const isInked = (spot: Box) =>
-    strips
-      .slice(stripAt(spot.y), stripAt(spot.y + spot.h) + 1)
-      .some((strip) => strokesIn(strip, spot).some((stroke) => crosses(stroke, spot)));
+  const taken: Box[] = [];
+  const isInked = inkedSpots(ink);
+  const isUntaken = (spot: Box) => !taken.some((box) => boxesOverlap(spot, box));
 
   function place({ anchor, width }: ChipRequest): ChipSpot {
     const inPensWay = { ...anchor, w: anchor.w + WRITING_ROOM };
-    const isAllowed = (spot: Box) =>
-      spot.x >= 0 &&
-      spot.y >= 0 &&
+    const isFree = (spot: Box) =>
+      Math.min(spot.x, spot.y) >= 0 &&
       !boxesOverlap(spot, inPensWay) &&
-      !placed.some(({ box }) => boxesOverlap(spot, box));
-    const isFree = (spot: Box) => isAllowed(spot) && !isInked(spot);
+      !isInked(spot) &&
+      isUntaken(spot);
 
-    const box = usualSpots(anchor, width, height).find(isFree);
-    if (box) return { box, isIcon: false };
-    const inMargin = { x: 0, y: levelWith(anchor, height), w: height, h: height };
-    const spots = [...usualSpots(anchor, height, height), inMargin];
-    // If it must cover ink, the edges of the page hold the least.
-    const icon =
-      spots.find(isFree) ??
-      spots.findLast(isAllowed) ??
-      spotsAlong(inMargin).find(isAllowed) ??
-      inMargin;
-    return { box: icon, isIcon: true };
+    const usual = usualSpots(anchor, width, height);
+    const edge = usual[usual.length - 1];
+    const besideOthers = taken
+      .filter((box) => boxesOverlap(edge, box))
+      .map(({ x }) => ({ ...edge, x: x - GAP - width }));
+    const labelled = [...usual, ...besideOthers].find(isFree);
+    if (labelled) return { box: labelled, isIcon: false };
+
+    // With no label, an icon is taken to open whichever reference is nearest.
+    const isPlainlyOwn = (spot: Box) =>
+      requests.every((other) => distance(spot, other.anchor) >= distance(spot, anchor));
+    const covering = spotsOn(anchor, height);
+    const box =
+      usualSpots(anchor, height, height).find((spot) => isFree(spot) && isPlainlyOwn(spot)) ??
+      covering.find((spot) => isUntaken(spot) && isPlainlyOwn(spot)) ??
+      covering[covering.length - 1];
+    return { box, isIcon: true };
   }
 
-  for (const request of requests) placed.push(place(request));
-  return placed;
+  // From the right, so that a line's edge goes to the reference that is next to it.
+  const spots: ChipSpot[] = [];
+  for (const [at, request] of [...requests.entries()].sort(
+    ([, a], [, b]) => b.anchor.x - a.anchor.x
+  )) {
+    spots[at] = place(request);
+    taken.push(spots[at].box);
+  }
+  return spots;
 }

@@ -31,15 +31,19 @@ export interface PageChoice {
   below: readonly Candidate[] | null;
 }
 
-/** Whether ink added since a verdict plainly makes another reference of it: "3:1" became "3:16". */
+/**
+ * Whether ink added since a verdict makes another reference of it: "3:1" plainly became "3:16", or
+ * part of it was erased and written anew.
+ */
 function outgrows(reading: DetectedReference, verdict: Verdict, ink: Ink): boolean {
+  if (!shareInk(reading, verdict)) return false;
   const wasAdded = (id: string) =>
     !verdict.strokeIds.includes(id) && (ink.get(id)?.createdAt ?? '') > verdict.createdAt;
+  const isPartlyErased = verdict.strokeIds.some((id) => !ink.has(id));
   return (
-    reading.status === 'confirmed' &&
+    (reading.status === 'confirmed' || isPartlyErased) &&
     reading.rawText !== verdict.rawText &&
     !samePassage(reading.passage, verdict) &&
-    shareInk(reading, verdict) &&
     reading.strokeIds.some(wasAdded)
   );
 }
@@ -88,7 +92,8 @@ export function chooseReferences({ strokes, lines, verdicts, above }: PageEviden
   const ink: Ink = new Map(strokes.map((stroke) => [stroke.id, stroke]));
   const standing = standingVerdicts(verdicts, ink);
   const unruled = standing.length > 0 ? findReferences(lines, above).references : [];
-  const outgrown = standing.filter((verdict) => unruled.some((one) => outgrows(one, verdict, ink)));
+  const stale = verdicts.filter((verdict) => unruled.some((one) => outgrows(one, verdict, ink)));
+  const outgrown = standing.filter(({ id }) => stale.some((verdict) => verdict.id === id));
   const kept = standing.filter((verdict) => !outgrown.includes(verdict));
 
   const settled = kept.map((verdict) => ({

@@ -85,6 +85,16 @@ describe('a correction', () => {
     expect(await chips()).toEqual(['1 John 3:16']);
   });
 
+  test('shrugs off a stray mark, but turns amber when its numbers are rewritten', async () => {
+    const { correct, chips, save, ink } = await openWith('Jude 3:5');
+    await correct('Jude 1:5');
+    await save(later('1', { column: 8 }));
+    expect(await chips()).toEqual(['Jude 1:5']);
+    await save(ink.slice(-1), { deleted: true });
+    await save(later('2', { column: 7 }));
+    expect(await chips()).toEqual(['Check Jude 3:21']);
+  });
+
   test('outside the canon is refused', async () => {
     const { confirm, reference, chips } = await openWith('Jude 3:5');
     expect(await confirm(reference, reference.passage)).toBe(false);

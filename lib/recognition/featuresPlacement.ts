@@ -1,14 +1,14 @@
 import { POINT_SIZE, type Points, type Trace } from '@/lib/ink/points';
+import { bandOf, momentsOf } from './band';
 import { COLUMNS_PER_STEP, ROWS } from './featuresShape';
 
-/** A line's height is four standard deviations of its levelled y, weighted by path length. */
-const DEVIATIONS_PER_HEIGHT = 4;
 const ROWS_PER_HEIGHT = 12;
 const COLUMNS_PER_HEIGHT = 14;
+/** Cramped writing is widened until each height of up-and-down travel has this many columns. */
+const MIN_COLUMNS_PER_CLIMB = 4.2;
+const MAX_WIDENING = 2.2;
 /** Keeps a ruled stroke, which has no height, from being drawn endlessly wide. */
 const MAX_HEIGHTS_PER_LINE = 100;
-/** The slope of a few letters is mostly their shapes, so short lines are levelled less. */
-const SLOPE_DOUBT = 10;
 const PADDING_STEPS = 2;
 
 /** A page point lies at `x * perX + y * perY + offset` along an axis of the picture. */
@@ -34,69 +34,36 @@ export interface PlacedLine {
   row: Axis;
 }
 
-/** The middle, slope and height of some writing. */
-export function measureWriting(traces: readonly Trace[]) {
-  const [originX, originY] = traces[0].points;
-  let mass = 0;
-  let sumX = 0;
-  let sumY = 0;
-  let sumXX = 0;
-  let sumXY = 0;
-  let sumYY = 0;
-  for (const { points } of traces) {
-    for (let i = POINT_SIZE; i < points.length; i += POINT_SIZE) {
-      const dx = points[i] - points[i - POINT_SIZE];
-      const dy = points[i + 1] - points[i + 1 - POINT_SIZE];
-      const x = points[i] - originX - dx / 2;
-      const y = points[i + 1] - originY - dy / 2;
-      const length = Math.sqrt(dx * dx + dy * dy);
-      mass += length;
-      sumX += length * x;
-      sumY += length * y;
-      // The twelfths are each segment's own spread, so the sampling rate changes nothing.
-      sumXX += length * (x * x + (dx * dx) / 12);
-      sumXY += length * (x * y + (dx * dy) / 12);
-      sumYY += length * (y * y + (dy * dy) / 12);
-    }
-  }
-  if (mass === 0) return { x: originX, y: originY, slope: 0, height: 0 };
-
-  const x = sumX / mass;
-  const y = sumY / mass;
-  const varianceX = sumXX / mass - x * x;
-  const varianceY = sumYY / mass - y * y;
-  const covariance = sumXY / mass - x * y;
-  const isWide = varianceX > varianceY;
-  const unexplained = isWide ? varianceY - (covariance * covariance) / varianceX : varianceY;
-  const slope = covariance / (varianceX + SLOPE_DOUBT * unexplained);
-  const across =
-    (varianceY - 2 * slope * covariance + slope * slope * varianceX) / (1 + slope * slope);
-  const height = DEVIATIONS_PER_HEIGHT * Math.sqrt(Math.max(0, across));
-  return { x: x + originX, y: y + originY, slope, height };
-}
-
+/** Where a stroke starts and ends along a direction, and how far its pen went up and down. */
 function extentAlong(points: Points, perX: number, perY: number) {
   let from = Infinity;
   let to = -Infinity;
+  let climb = 0;
+  let lastY = points[1];
   for (let i = 0; i < points.length; i += POINT_SIZE) {
-    const along = points[i] * perX + points[i + 1] * perY;
+    const y = points[i + 1];
+    const along = points[i] * perX + y * perY;
     if (along < from) from = along;
     if (along > to) to = along;
+    climb += y > lastY ? y - lastY : lastY - y;
+    lastY = y;
   }
-  return { from, to };
+  return { from, to, climb };
 }
 
 /** Levels and scales the strokes of one line, of which there is at least one, in any order. */
 export function placeLine(traces: readonly Trace[]): PlacedLine {
-  const writing = measureWriting(traces);
-  const cos = 1 / Math.hypot(1, writing.slope);
-  const sin = writing.slope * cos;
+  const band = bandOf(traces.map(({ points }) => momentsOf(points)));
+  const cos = 1 / Math.hypot(1, band.slope);
+  const sin = band.slope * cos;
   const extents = traces.map(({ points }) => extentAlong(points, cos, sin));
   const start = extents.reduce((least, { from }) => Math.min(least, from), Infinity);
   const width = extents.reduce((most, { to }) => Math.max(most, to), start) - start;
-  const height = Math.max(writing.height, width / MAX_HEIGHTS_PER_LINE) || 1;
+  const height = Math.max(band.height, width / MAX_HEIGHTS_PER_LINE) || 1;
 
-  const columns = COLUMNS_PER_HEIGHT / height;
+  const climb = extents.reduce((sum, extent) => sum + extent.climb, 0);
+  const cramping = (MIN_COLUMNS_PER_CLIMB * climb) / (COLUMNS_PER_HEIGHT * (width || 1));
+  const columns = (COLUMNS_PER_HEIGHT * Math.min(Math.max(1, cramping), MAX_WIDENING)) / height;
   const rows = ROWS_PER_HEIGHT / height;
   const offset = PADDING_STEPS * COLUMNS_PER_STEP - start * columns;
   const stepAt = (along: number) => (along * columns + offset) / COLUMNS_PER_STEP;
@@ -108,7 +75,7 @@ export function placeLine(traces: readonly Trace[]): PlacedLine {
     row: {
       perX: -sin * rows,
       perY: cos * rows,
-      offset: (ROWS - 1) / 2 - (writing.y * cos - writing.x * sin) * rows,
+      offset: (ROWS - 1) / 2 - (band.y * cos - band.x * sin) * rows,
     },
   };
 }

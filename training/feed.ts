@@ -1,0 +1,10 @@
+// Writes training strips to standard output for as long as they are read: feed.ts INK_DIR SEED
+import { pipeline } from 'node:stream/promises';
+import { seedRandom } from './random';
+import { createSampler } from './samples';
+import { packStrips } from './strips';
+import { loadWriters } from './writers';
+
+const [inkFolder, seed] = process.argv.slice(2);
+seedRandom(seed);
+pipeline(packStrips(createSampler(loadWriters(inkFolder, 'training'))), process.stdout);

@@ -1,0 +1,68 @@
+import { distort } from './distortion';
+import { typeset } from './fonts';
+import { inventHand } from './hand';
+import { join, type Writing } from './ink';
+import { fitRecorded, setLine, setPlace, spellWords } from './lettering';
+import { bookName, numbers, phrase } from './phrases';
+import { chance, integer, oneOf, pick, several } from './random';
+import { letterCount, type Writer, writerPicker } from './writers';
+
+/** Returns an endless source of labelled lines, about half recorded and half composed. */
+export function createSampler(writers: Writer[]): () => Writing {
+  const withLetters = writerPicker(writers, letterCount);
+  const withWords = writerPicker(writers, ({ words }) => words.length);
+  const withNumbers = writerPicker(writers, (writer) => writer.numbers.length);
+  const withDigitPairs = writerPicker(writers, ({ digitPairs }) => digitPairs.length);
+  const words = writers.flatMap((writer) => writer.words);
+  const capitalised = words.filter(({ text }) => /^[A-Z][a-z]/.test(text));
+  const lines = writers.flatMap((writer) => writer.lines);
+
+  function recordedLine(): Writing {
+    const line = pick(lines);
+    const length = integer(2, 6);
+    const first = integer(0, Math.max(0, line.length - length));
+    return join(line.slice(first, first + length), ' ');
+  }
+
+  function composedLine() {
+    const hand = inventHand(writers, withLetters());
+    return setLine(spellWords(phrase(), hand), hand);
+  }
+
+  /** Real cursive, which composing cannot imitate, beside a reference's numbers. */
+  function recordedWords() {
+    const hand = inventHand(writers, withWords());
+    const own = () => fitRecorded(pick(hand.writer.words), hand);
+    const name = chance(0.5) ? [fitRecorded(pick(capitalised), hand)] : several(1, 2, own);
+    const rest = chance(0.6) ? spellWords(numbers(), hand) : [];
+    return setLine([...name, ...rest, ...several(0, 1, own)], hand);
+  }
+
+  function recordedNumber() {
+    const hand = inventHand(writers, withNumbers());
+    const pieces = [...several(0, 1, () => pick(capitalised)), pick(hand.writer.numbers)];
+    return setLine(
+      pieces.map((piece) => fitRecorded(piece, hand)),
+      hand
+    );
+  }
+
+  function recordedDigits() {
+    const hand = inventHand(writers, withDigitPairs());
+    const [chapter, verse] = several(2, 2, () => pick(hand.writer.digitPairs));
+    return setLine([...spellWords(bookName(), hand), setPlace(chapter, verse, hand)], hand);
+  }
+
+  return () => {
+    const { text, ink } = oneOf(
+      [45, composedLine],
+      [24, () => pick(words)],
+      [9, recordedLine],
+      [14, recordedWords],
+      [2, recordedNumber],
+      [2, recordedDigits],
+      [4, () => typeset(phrase())]
+    );
+    return { text, ink: distort(ink) };
+  };
+}

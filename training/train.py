@@ -1,0 +1,77 @@
+"""Trains the network for a set time, going on from the work folder's weights if it has any."""
+
+import argparse
+import sys
+import time
+from pathlib import Path
+
+import keras
+
+from batches import read_batches
+from network import Shape, build_network, read_shape
+
+WARM_UP_SHARE = 0.04
+STEPS_PER_ROUND = 50
+
+
+def parse_options() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("work", type=Path, help="holds shape.json and the weights")
+    parser.add_argument("feed", nargs="+", help="a command that writes strips, given a seed")
+    parser.add_argument("--minutes", type=float, default=20)
+    parser.add_argument("--feeds", type=int, default=1, help="each needs 2 GB of memory")
+    parser.add_argument("--batch", type=int, default=128)
+    parser.add_argument("--rate", type=float, default=3e-3, help="the peak learning rate")
+    parser.add_argument("--seed", type=int, default=1)
+    parser.add_argument("--precision", default="float32", help="or mixed_bfloat16, on a GPU")
+    return parser.parse_args()
+
+
+def build_trainer(network: keras.Model, shape: Shape) -> keras.Model:
+    strip = keras.Input(shape.picture(shape.strip_steps), dtype="uint8")
+    picture = keras.layers.Rescaling(1 / shape.levels_per_unit)(strip)
+    trainer = keras.Model(strip, network(picture))
+    optimizer = keras.optimizers.AdamW(1e-5, weight_decay=0.05, beta_2=0.98, global_clipnorm=50)
+    optimizer.exclude_from_weight_decay(var_names=["bias", "gamma", "beta"])
+    trainer.compile(optimizer, keras.losses.CTC())
+    return trainer
+
+
+def main() -> None:
+    options = parse_options()
+    shape = read_shape(options.work)
+    feeds = [[*options.feed, f"{options.seed}.{i}"] for i in range(options.feeds)]
+    batches = read_batches(shape, options.batch, feeds)
+
+    keras.utils.set_random_seed(options.seed)
+    keras.config.set_dtype_policy(options.precision)
+    network = build_network(shape, shape.strip_steps)
+    weights = options.work / "ink.weights.h5"
+    if weights.exists():
+        network.load_weights(weights)
+    trainer = build_trainer(network, shape)
+
+    # The first step compiles, so the clock starts after it.
+    trainer.train_on_batch(*next(batches))
+    start = time.monotonic()
+
+    def end_round(index: int, logs: dict[str, float]) -> None:
+        done = (time.monotonic() - start) / (60 * options.minutes)
+        share = min(done / WARM_UP_SHARE, (1 - done) / (1 - WARM_UP_SHARE))
+        trainer.optimizer.learning_rate = options.rate * share
+        trainer.stop_training = done >= 1
+        print(f"{done:4.0%}  step {(index + 1) * STEPS_PER_ROUND}  loss {logs['loss']:.2f}")
+
+    trainer.fit(
+        batches,
+        epochs=sys.maxsize,
+        steps_per_epoch=STEPS_PER_ROUND,
+        callbacks=[keras.callbacks.LambdaCallback(on_epoch_end=end_round)],
+        shuffle=False,
+        verbose=0,
+    )
+    network.save_weights(weights)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,7 +1,15 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { type Colors, darkColors, lightColors, size, space } from './tokens';
 
-export const useIsDark = () => useColorScheme() === 'dark';
+function onThemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** Not `useColorScheme`: in a browser it resubscribes at each render and can miss the change. */
+export const useIsDark = () =>
+  useSyncExternalStore(onThemeChange, Appearance.getColorScheme) === 'dark';
 
 export const useColors = (): Colors => (useIsDark() ? darkColors : lightColors);
 

@@ -3,8 +3,15 @@ import type { Connect, SqlConnection } from './Database';
 
 const FILE_NAME = 'jot-and-tittle.db';
 
-async function openFile(): Promise<SqlConnection> {
+/** The cache holds the id index of 2,000 dense pages; the limit shrinks the journal after an import. */
+const TUNING = 'PRAGMA cache_size = -49152; PRAGMA journal_size_limit = 4194304;';
+const ON_TABLET = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
+/** In a browser every page read or written is a costly call, so pages are large. */
+const IN_BROWSER = 'PRAGMA page_size = 32768; PRAGMA locking_mode = EXCLUSIVE;';
+
+async function openFile(pragmas: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(FILE_NAME);
+  await database.execAsync(pragmas + TUNING);
   return {
     exec: (script) => database.execAsync(script),
     all: (query, params = []) => database.getAllAsync(query, params),
@@ -14,11 +21,7 @@ async function openFile(): Promise<SqlConnection> {
   };
 }
 
-export const connectOnTablet: Connect = async () => {
-  const connection = await openFile();
-  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
-  return connection;
-};
+export const connectOnTablet: Connect = () => openFile(ON_TABLET);
 
 /** How long a reloaded tab waits for its former self to let go. */
 const LOCK_WAIT_MS = 1500;
@@ -27,7 +30,7 @@ const LOCK_WAIT_MS = 1500;
 export const connectInBrowser: Connect = () =>
   new Promise((resolve, reject) => {
     const openAndHold = async () => {
-      await openFile().then(resolve, reject);
+      await openFile(IN_BROWSER).then(resolve, reject);
       await new Promise(() => {});
     };
     navigator.locks

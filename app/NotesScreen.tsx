@@ -21,7 +21,7 @@ import { useLayout } from '@/theme/recipes';
 
 export function NotesScreen() {
   const { noteList, thumbnails } = useStores();
-  const { status, total, count, filter, filterBy, follow, reload } = useStore(noteList);
+  const { status, total, count, filter, showing, filterBy, follow, reload } = useStore(noteList);
   const { isPhone, margin } = useLayout();
   const { menuFor, sheet } = useNoteMenu();
   const newNote = useNewNote();
@@ -33,7 +33,7 @@ export function NotesScreen() {
   function content() {
     if (status === 'loading') return <LoadingCards />;
     if (status === 'failed') return <LoadFailed onRetry={reload} />;
-    if (count > 0) return <NoteGrid key={filter?.id} menuFor={menuFor} />;
+    if (count > 0) return <NoteGrid key={showing} menuFor={menuFor} />;
     return filter ? (
       <EmptyState title={t('notes.emptyFilter')}>
         <Button label={t('notes.clearFilter')} onPress={() => filterBy(null)} />

@@ -44,6 +44,8 @@ export const NoteCard = memo(function NoteCard({ note, tags, width, inView, menu
         aria-label={[title, date, ...ownTags.map(({ name }) => name)].join(', ')}
         onPress={() => openNote(note.id)}
         onLongPress={open}
+        // As the finger lifts, a browser would click on whatever has opened under it.
+        onTouchEnd={(event) => menu.at && event.preventDefault()}
         style={styles.card}
       >
         <PageThumbnail
@@ -75,6 +77,6 @@ export const NoteCard = memo(function NoteCard({ note, tags, width, inView, menu
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, borderRadius: radius.paper, userSelect: 'none' },
-  title: { marginTop: space.sm, marginRight: size.target - space.sm },
+  title: { marginTop: space.sm, marginRight: size.target - space.sm, textAlign: 'left' },
   options: { position: 'absolute', right: -space.sm },
 });

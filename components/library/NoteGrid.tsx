@@ -35,6 +35,7 @@ export function NoteGrid({ menuFor }: { menuFor(note: ListedNote): MenuItem[] })
   const clearance = bottom + space.xl + (isPhone ? size.bar : 0);
   return (
     <ScrollView
+      role="list"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) =>
         setScrolledRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / rowHeight)))
@@ -47,7 +48,7 @@ export function NoteGrid({ menuFor }: { menuFor(note: ListedNote): MenuItem[] })
         const left = margin + (index % columns) * (cardWidth + gap);
         const top = space.md + Math.floor(index / columns) * rowHeight;
         return (
-          <View key={note.id} style={[styles.place, { left, top }]}>
+          <View key={note.id} role="listitem" style={[styles.place, { left, top }]}>
             <NoteCard
               note={note}
               tags={tags}

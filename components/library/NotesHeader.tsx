@@ -39,12 +39,13 @@ export function NotesHeader({ children }: { children?: ReactNode }) {
       />
       <IconButton ref={anchor} label={t('notes.more')} glyph={CircleEllipsis} onPress={open} />
       <Menu label={t('notes.more')} items={places} {...menu} />
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingBottom: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingBottom: space.md },
   title: { flex: 1 },
+  action: { marginLeft: space.md },
 });

@@ -37,5 +37,5 @@ export function TagFilter() {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  pills: { gap: space.sm, paddingVertical: space.xs },
+  pills: { gap: space.sm, paddingVertical: space.sm },
 });

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -45,6 +45,40 @@ export function TagSheet({ note, onClose }: { note: ListedNote; onClose(): void 
     if (!hasTyped || (canAdd && (await choose(typed)))) onClose();
   }
 
+  const top = (
+    <View style={styles.top}>
+      <View style={styles.pills}>
+        {ownTags.length === 0 && (
+          <Text tone="muted" numberOfLines={1}>
+            {t('tags.none', { title: note.title })}
+          </Text>
+        )}
+        {ownTags.map((tag) => (
+          <Pill
+            key={tag.id}
+            label={tag.name}
+            aria-label={t('tags.remove', { name: tag.name })}
+            dotColor={tag.color}
+            glyph={X}
+            onPress={() => remove(tag)}
+          />
+        ))}
+      </View>
+      <Field
+        label={t('tags.field')}
+        placeholder={t('tags.examples')}
+        value={text}
+        error={tooLong}
+        // Where there are tags to tap, a keyboard would only cover them.
+        autoFocus={known.length === 0}
+        autoCorrect={false}
+        submitBehavior="submit"
+        onChangeText={setText}
+        onSubmitEditing={() => canAdd && choose(typed)}
+      />
+    </View>
+  );
+
   return (
     <Sheet
       holdsList
@@ -52,46 +86,12 @@ export function TagSheet({ note, onClose }: { note: ListedNote; onClose(): void 
       onClose={close}
       footer={<Button variant="filled" label={t('app.done')} onPress={finish} />}
     >
-      <View style={styles.top}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.own}
-          contentContainerStyle={styles.pills}
-        >
-          {ownTags.length === 0 && (
-            <Text tone="muted" numberOfLines={1}>
-              {t('tags.none', { title: note.title })}
-            </Text>
-          )}
-          {ownTags.map((tag) => (
-            <Pill
-              key={tag.id}
-              label={tag.name}
-              aria-label={t('tags.remove', { name: tag.name })}
-              dotColor={tag.color}
-              glyph={X}
-              onPress={() => remove(tag)}
-            />
-          ))}
-        </ScrollView>
-        <Field
-          label={t('tags.field')}
-          placeholder={t('tags.examples')}
-          value={text}
-          error={tooLong}
-          // Where there are tags to tap, a keyboard would only cover them.
-          autoFocus={known.length === 0}
-          autoCorrect={false}
-          submitBehavior="submit"
-          onChangeText={setText}
-          onSubmitEditing={() => canAdd && choose(typed)}
-        />
-      </View>
       <FlatList
         data={matchTags(known, text)}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={styles.rows}
+        ListHeaderComponent={top}
         renderItem={({ item: tag }) => (
           <TagRow
             tag={tag}
@@ -118,9 +118,7 @@ export function TagSheet({ note, onClose }: { note: ListedNote; onClose(): void 
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.sm, paddingHorizontal: space.xl },
-  // Half a row shows that there are more.
-  own: { flexGrow: 0, maxHeight: 2.5 * size.target },
+  top: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -130,7 +128,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
   },
   // Fixed, so that the sheet keeps still as typing narrows the list.
-  list: { flexGrow: 0, height: 5.5 * size.target },
-  rows: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  list: { flexGrow: 0, height: 9 * size.target },
+  rows: { paddingHorizontal: space.md, paddingBottom: space.sm },
   create: { minHeight: size.target, paddingHorizontal: space.md },
 });

@@ -23,6 +23,6 @@ export function useCardLayout() {
     cardWidth,
     gap,
     margin,
-    rowHeight: cardHeight(cardWidth, fontScale) + space.md,
+    rowHeight: cardHeight(cardWidth, fontScale) + space.lg,
   };
 }

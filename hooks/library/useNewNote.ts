@@ -15,8 +15,8 @@ export function useNewNote() {
     const noteId = await noteActions.create();
     making.current = false;
     if (!noteId) return;
-    // The note has no tags yet, so under a filter it would seem lost.
-    noteList.getState().filterBy(null);
+    // Coming back to a filtered or scrolled list, the note would seem lost.
+    noteList.getState().startOver(null);
     openNote(noteId);
   };
 }

@@ -22,11 +22,17 @@ const TAG_NAMESPACE = '6f1d3c0e-8b57-4a92-9d41-2c7e5a0b93f6';
 /** The same on every tablet and in any case, so that tags made apart become one. */
 export const tagIdOf = (name: string) => uuidFromName(foldCase(tidyText(name)), TAG_NAMESPACE);
 
-/** A new tag. Its colour follows from its name, so tablets that each make it agree. */
+/** A new tag, in a colour that follows from its name. */
 export function tagNamed(name: string): Tag {
   const id = tagIdOf(name);
   const { color } = TAG_COLORS[Number.parseInt(id.slice(0, 4), 16) % TAG_COLORS.length];
   return { id, name: tidyText(name), color };
+}
+
+/** The colour that the fewest of `tags` have. */
+export function rarestColor(tags: readonly Tag[]): string {
+  const uses = TAG_COLORS.map(({ color }) => tags.filter((tag) => tag.color === color).length);
+  return TAG_COLORS[uses.indexOf(Math.min(...uses))].color;
 }
 
 /** Stands for a tag's id where the list is not filtered. */

@@ -22,6 +22,10 @@ interface NoteList extends LiveView {
   /** The stretch of the list around the screen, which starts at `first`. */
   notes: ListedNote[];
   first: number;
+  /** Rises each time that the list should be shown from its top again. */
+  showing: number;
+  /** Makes the next load start from the top, under this filter. */
+  startOver(tag: Tag | null): void;
   filterBy(tag: Tag | null): void;
   /** Says which notes the screen needs. */
   reach(span: Span): void;
@@ -30,25 +34,41 @@ interface NoteList extends LiveView {
 export function createNoteList({ library: { listing }, changes }: Services) {
   let chosen: Tag | null = null;
   let needed = TOP;
+  let showing = 0;
 
   return createStore<NoteList>()((set, get) => {
     async function load() {
-      const asked = chosen;
+      const asked = showing;
       const span = {
         first: Math.max(0, needed.first - SPARE_NOTES),
         end: needed.end + SPARE_NOTES,
       };
-      const tagId = asked?.id ?? ALL_NOTES;
+      const tagId = chosen?.id ?? ALL_NOTES;
       const [{ tags, counts }, notes] = await Promise.all([
         listing.filters(),
         listing.notes(tagId, span),
       ]);
-      if (asked !== chosen) return;
+      if (asked !== showing) return;
       const total = counts.get(ALL_NOTES) ?? 0;
       if (total === 0) chosen = null;
       const count = counts.get(tagId) ?? 0;
-      set({ status: 'ready', tags, filter: chosen, total, count, notes, first: span.first });
+      set({
+        status: 'ready',
+        tags,
+        filter: chosen,
+        total,
+        count,
+        notes,
+        first: span.first,
+        showing,
+      });
     }
+
+    // Even while hidden, so that going back from the first note never flashes "No notes yet".
+    changes.subscribe(({ touches }) => {
+      const { status, total, reload } = get();
+      if (status === 'ready' && total === 0 && touches('note')) reload();
+    });
 
     return {
       ...createLiveView(changes, () => load().catch(() => set({ status: 'failed' }))),
@@ -59,11 +79,16 @@ export function createNoteList({ library: { listing }, changes }: Services) {
       count: 0,
       notes: [],
       first: 0,
+      showing,
 
-      filterBy(tag) {
-        if (tag?.id === chosen?.id) return;
+      startOver(tag) {
         chosen = tag;
         needed = TOP;
+        showing++;
+      },
+
+      filterBy(tag) {
+        get().startOver(tag);
         get().reload();
       },
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { sortTags, type Tag } from '@/lib/library/tags';
+import { rarestColor, sortTags, type Tag } from '@/lib/library/tags';
 import { t } from '@/locales';
 import type { Services } from '@/services';
 import type { CoreStores } from '../core';
@@ -42,9 +42,10 @@ export function createTagEditor(
       add(tag) {
         // A tag that exists keeps its own spelling and colour, however it was typed.
         const existing = get().known.find(({ id }) => id === tag.id);
-        const saving = existing ? notes.addTag(note.id, tag.id) : notes.addNewTag(note.id, tag);
+        const added = existing ?? { ...tag, color: rarestColor(get().known) };
+        const saving = existing ? notes.addTag(note.id, tag.id) : notes.addNewTag(note.id, added);
         return after(saving, ({ tagIds }) => ({
-          known: knowing(existing ?? tag),
+          known: knowing(added),
           tagIds: [...new Set([...tagIds, tag.id])],
         }));
       },

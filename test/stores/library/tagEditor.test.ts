@@ -1,4 +1,4 @@
-import { tagNamed } from '@/lib/library/tags';
+import { TAG_COLORS, tagNamed } from '@/lib/library/tags';
 import { saveNote } from '@/test/support/notes';
 import { openLibrary } from './openLibrary';
 
@@ -30,7 +30,13 @@ test('a tag taken off its last note leaves the filter bar but can be put back', 
   await remove(tagNamed('Advent'));
   expect((await app.list()).tags).toEqual([]);
   await add(state().known[0]);
-  expect((await app.list()).tags).toEqual([tagNamed('Advent')]);
+  expect((await app.list()).tags).toMatchObject([{ name: 'Advent' }]);
+});
+
+test('no colour is given twice until all have been', async () => {
+  const { add, state } = await editTagsOfNewNote(await openLibrary());
+  for (const i of TAG_COLORS.keys()) await add(tagNamed(`Week ${i}`));
+  expect(new Set(state().known.map(({ color }) => color)).size).toBe(TAG_COLORS.length);
 });
 
 test('quick taps, and a tag that arrived while the sheet was open, are all kept', async () => {

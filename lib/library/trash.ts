@@ -1,6 +1,8 @@
-export const DAYS_IN_TRASH = 30;
+import { PURGE_AFTER_MS } from '@/contract/sync';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const DAYS_IN_TRASH = PURGE_AFTER_MS / DAY_MS;
 
 /** From 1 to `DAYS_IN_TRASH`, even if the deleting tablet's clock was wrong or the purge is late. */
 export function daysLeft(deletedAt: string, now: number): number {

@@ -1,7 +1,7 @@
 import { parseBody, type Ruling } from '@/contract/bodies';
 import type { Span } from '@/lib/library/grid';
 import { sortTags, type Tag } from '@/lib/library/tags';
-import type { Database } from '../database/Database';
+import type { Database, SqlValue } from '../database/Database';
 
 export interface ListedNote {
   id: string;
@@ -16,8 +16,25 @@ export interface ListedNote {
 
 type NoteRow = Pick<ListedNote, 'id' | 'title' | 'changedAt' | 'firstPageId'> & { body: string };
 
+const NEWEST_FIRST = 'ORDER BY changedAt DESC, note_activity.noteId DESC';
+
 /** Reads the note list a stretch at a time. */
 export function createListing(database: Database) {
+  async function read(idQuery: string, params: SqlValue[]): Promise<ListedNote[]> {
+    const rows = await database.all<NoteRow>(
+      `SELECT id, changedAt, body, ifnull(title, '') AS title,
+         (SELECT id FROM live_pages WHERE noteId = live_notes.id ORDER BY position, id LIMIT 1)
+           AS firstPageId
+       FROM live_notes WHERE id IN (${idQuery}) ORDER BY +changedAt DESC, id DESC`,
+      params
+    );
+    return rows.map(({ body, ...note }) => {
+      // A note that this release cannot read in full still gets its card.
+      const fields = parseBody('note', body);
+      return { ...note, tagIds: fields?.tagIds ?? [], ruling: fields?.ruling ?? 'none' };
+    });
+  }
+
   return {
     /** The tags that live notes use, and how many notes each filter holds. */
     async filters(): Promise<{ tags: Tag[]; counts: Map<string, number> }> {
@@ -34,22 +51,19 @@ export function createListing(database: Database) {
     },
 
     /** A stretch of the notes under a tag or `ALL_NOTES`, newest first. */
-    async notes(tagId: string, { first, end }: Span): Promise<ListedNote[]> {
-      const rows = await database.all<NoteRow>(
-        `SELECT id, changedAt, body, ifnull(title, '') AS title,
-           (SELECT id FROM live_pages WHERE noteId = live_notes.id ORDER BY position, id LIMIT 1)
-             AS firstPageId
-         FROM live_notes WHERE id IN (
-           SELECT noteId FROM note_activity CROSS JOIN note_lists USING (noteId) WHERE tagId = ?
-           ORDER BY changedAt DESC, note_activity.noteId DESC LIMIT ? OFFSET ?
-         ) ORDER BY +changedAt DESC, id DESC`,
+    notes: (tagId: string, { first, end }: Span) =>
+      read(
+        `SELECT noteId FROM note_activity CROSS JOIN note_lists USING (noteId) WHERE tagId = ?
+         ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
         [tagId, end - first, first]
-      );
-      return rows.map(({ body, ...note }) => {
-        // A note that this release cannot read in full still gets its card.
-        const fields = parseBody('note', body);
-        return { ...note, tagIds: fields?.tagIds ?? [], ruling: fields?.ruling ?? 'none' };
-      });
-    },
+      ),
+
+    /** The newest of these notes. */
+    among: (ids: readonly string[], limit: number) =>
+      read(
+        `SELECT noteId FROM json_each(?) CROSS JOIN note_activity ON noteId = value
+         ${NEWEST_FIRST} LIMIT ?`,
+        [JSON.stringify(ids), limit]
+      ),
   };
 }

@@ -22,7 +22,8 @@ export function createPageWork(services: Services, publish: (update: PageUpdate)
     const { noteId, pageId } = page;
     const evidence = {
       strokes: await notebook.strokes(pageId, pace),
-      lines: await readings.lines(pageId),
+      // Lines that are behind the ink may say "3:1" where it now says "3:16".
+      lines: page.isRead ? await readings.lines(pageId) : [],
       verdicts: await verdicts.on(pageId),
       above: JSON.parse(above),
     };

@@ -1,3 +1,4 @@
+import { untilState } from '../../support/editor';
 import { fixedText, fixedTextRecognizer } from '../../support/fixedText';
 import {
   chipName,
@@ -190,7 +191,7 @@ describe('a failure', () => {
     stores.toasts.subscribe(({ current }) => current && told.push(current));
     recognizer.onRead = () => Promise.reject(new Error('No model'));
     const { pageIds } = await openNote('John 3:16');
-    await until(() => stores.noteReferences.getState().status === 'failed');
+    await untilState(stores.noteReferences, ({ status }) => status === 'failed');
     await saveStrokes(services, pageIds[0], fixedText('Ps 23', { row: 2 }));
     expect(await chips()).toEqual([]);
     expect(told).toMatchObject([{ message: expect.stringContaining('could not be read') }]);
@@ -198,8 +199,18 @@ describe('a failure', () => {
     recognizer.onRead = async () => {};
     stores.toasts.getState().dismiss();
     told[0].action.onPress();
-    await until(() => stores.noteReferences.getState().status === 'read');
+    await untilState(stores.noteReferences, ({ status }) => status === 'read');
     expect(await chips()).toEqual(['John 3:16', 'Psalm 23']);
+  });
+
+  test('leaves no chip on ink that has changed since it was last read', async () => {
+    const { services, stores, recognizer, openNote, chips } = await openReferences();
+    const { pageIds } = await openNote('John 3:1');
+    await chips();
+    recognizer.onRead = () => Promise.reject(new Error('No model'));
+    await saveStrokes(services, pageIds[0], fixedText('6', { column: 8 }));
+    expect(await chips()).toEqual([]);
+    stores.toasts.getState().dismiss();
   });
 
   test('on one page does not keep the others from being read', async () => {

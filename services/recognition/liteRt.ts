@@ -1,4 +1,4 @@
-import { loadAndCompile, loadLiteRt, Tensor, unloadLiteRt } from '@litertjs/core';
+import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import type { RunWindow } from './InkNetwork';
 
 const ROUTINE_LOG = /^(INFO|WARNING):/;
@@ -10,7 +10,6 @@ async function startRuntime(wasmFolder: string) {
     printErr: (line: string) => ROUTINE_LOG.test(line) || console.error(line),
   };
   Object.assign(globalThis, { Module });
-  unloadLiteRt();
   // The loader always asks for a GPU, which is never used, and warns when there is none.
   const { warn } = console;
   console.warn = () => {};
@@ -26,7 +25,7 @@ export async function loadLiteRtModel(
   wasmFolder: string,
   source: string | Uint8Array
 ): Promise<RunWindow> {
-  await startRuntime(wasmFolder);
+  await (getGlobalLiteRtPromise() ?? startRuntime(wasmFolder));
   const model = await loadAndCompile(source, { accelerator: 'wasm' });
   const [{ shape }] = model.getInputDetails();
   return async (window) => {

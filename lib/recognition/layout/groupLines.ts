@@ -2,12 +2,12 @@ import type { Box } from '@/contract/bodies';
 import { joinBoxes } from '@/lib/ink/box';
 import type { Trace } from '@/lib/ink/points';
 import type { Pace } from '@/lib/pace';
+import { classifyStrokes } from './classifying';
 import { eachPaced } from './eachPaced';
 import { gatherLines } from './gathering';
 import { joinRuns } from './joining';
 import { sortForReading, wrapsFrom } from './readingOrder';
 import { findRuns } from './runs';
-import { sortStrokes } from './sorting';
 
 export interface InkLine {
   /** In written order. */
@@ -22,7 +22,7 @@ export interface InkLine {
  * underlines and drawings are in no line.
  */
 export async function groupLines(strokes: readonly Trace[], pace: Pace): Promise<InkLine[]> {
-  const { letters, marks } = await sortStrokes(strokes, pace);
+  const { letters, marks } = await classifyStrokes(strokes, pace);
   const rows = await joinRuns(await findRuns(letters, pace), pace);
   const lines = await sortForReading(await gatherLines(rows, marks, pace), pace);
 

@@ -7,7 +7,7 @@ import { Grid } from './grid';
 import { isMark, type Piece, pieceOf } from './piece';
 
 /** Sorts strokes into letters and marks, leaving out frames and arrows. */
-export async function sortStrokes(strokes: readonly Trace[], pace: Pace) {
+export async function classifyStrokes(strokes: readonly Trace[], pace: Pace) {
   const pieces: Piece[] = [];
   const centres = new Grid<Piece>();
   await eachPaced(strokes, pace, (stroke, order) => {

@@ -7,9 +7,8 @@ from pathlib import Path
 import keras
 from keras import layers
 
-CHANNELS = 192
-BLOCKS = 8
-DROPOUT = 0.1
+CHANNELS = 144
+BLOCKS = 6
 
 
 @dataclass(frozen=True)
@@ -47,9 +46,9 @@ def residual_block(x: keras.KerasTensor) -> keras.KerasTensor:
     """Looks two steps further each way along the line."""
     y = layers.DepthwiseConv2D((5, 1), padding="same", use_bias=False)(x)
     y = layers.BatchNormalization()(y)
-    y = layers.Conv2D(2 * CHANNELS, 1, activation="relu")(y)
-    y = layers.Conv2D(CHANNELS, 1, kernel_initializer="zeros")(y)
-    return x + layers.Dropout(DROPOUT)(y)
+    y = layers.Dense(2 * CHANNELS, activation="relu")(y)
+    y = layers.Dense(CHANNELS, kernel_initializer="zeros")(y)
+    return x + y
 
 
 def build_network(shape: Shape, steps: int) -> keras.Model:
@@ -57,11 +56,11 @@ def build_network(shape: Shape, steps: int) -> keras.Model:
     picture = keras.Input(shape.picture(steps))
     # A scribbled dot piles up ink without saying more.
     x = layers.ReLU(max_value=6)(picture)
-    x = convolve(x, 48, (5, 4), (shape.columns_per_step, 2))
+    x = convolve(x, 32, (5, 4), (shape.columns_per_step, 2))
+    x = convolve(x, 48, (3, 3), (1, 2))
     x = convolve(x, 80, (3, 3), (1, 2))
-    x = convolve(x, 128, (3, 3), (1, 2))
     x = layers.Reshape((steps, 1, -1))(x)
-    x = layers.BatchNormalization()(layers.Conv2D(CHANNELS, 1, use_bias=False)(x))
+    x = layers.BatchNormalization()(layers.Dense(CHANNELS, use_bias=False)(x))
     for _ in range(BLOCKS):
         x = residual_block(x)
     x = layers.Conv2D(shape.classes, 1)(layers.BatchNormalization()(x))

@@ -103,7 +103,7 @@ export function lookalike() {
 
 export function prose(fewest: number, most: number) {
   const ending = () =>
-    pick([...',,,...::;!?', "'s", "'t", ' -', ' -', ' &', ' =', ' +', ' ->', ' @']);
+    pick([...',,,...::;!?', "'s", "'t", ' -', ' -', ' &', ' =', ' +', ' ->', ' <', ' @']);
   return several(fewest, most, () => word() + sometimes(0.12, ending())).join(' ');
 }
 

@@ -18,14 +18,14 @@ export const SHAPE = {
   columns_per_step: COLUMNS_PER_STEP,
   window_steps: WINDOW_STEPS,
   classes: ALPHABET.length,
-  strip_steps: 144,
-  label_length: 72,
+  strip_steps: 80,
+  label_length: 32,
   /** A picture's values, of which the network heeds 0 to 6, travel as bytes. */
   levels_per_unit: 255 / 6,
 };
 
 /** Lines wait in a short queue, so that there is usually one to fit the room left in a strip. */
-const QUEUE_LENGTH = 10;
+const QUEUE_LENGTH = 40;
 /** Fewer steps than this to a character means that the label is wrong. */
 const MIN_STEPS_PER_CHARACTER = 1.4;
 
@@ -68,7 +68,7 @@ export function* packStrips(sample: () => Writing): Generator<Uint8Array, never>
       if (!next) return label.trimEnd();
       drawWindow(next.line, -step, picture);
       label += `${next.text} `;
-      step += next.line.steps + integer(1, 10);
+      step += next.line.steps + integer(0, 5);
     }
   }
 

@@ -10,8 +10,8 @@ import keras
 from batches import read_batches
 from network import Shape, build_network, read_shape
 
-WARM_UP_SHARE = 0.04
-STEPS_PER_ROUND = 50
+WARM_UP_RATE = 1e-3
+STEPS_PER_ROUND = 150
 
 
 def parse_options() -> argparse.Namespace:
@@ -31,7 +31,7 @@ def build_trainer(network: keras.Model, shape: Shape) -> keras.Model:
     strip = keras.Input(shape.picture(shape.strip_steps), dtype="uint8")
     picture = keras.layers.Rescaling(1 / shape.levels_per_unit)(strip)
     trainer = keras.Model(strip, network(picture))
-    optimizer = keras.optimizers.AdamW(1e-5, weight_decay=0.05, beta_2=0.98, global_clipnorm=50)
+    optimizer = keras.optimizers.Muon(WARM_UP_RATE, weight_decay=0.05, global_clipnorm=50)
     optimizer.exclude_from_weight_decay(var_names=["bias", "gamma", "beta"])
     trainer.compile(optimizer, keras.losses.CTC())
     return trainer
@@ -57,9 +57,9 @@ def main() -> None:
 
     def end_round(index: int, logs: dict[str, float]) -> None:
         done = (time.monotonic() - start) / (60 * options.minutes)
-        share = min(done / WARM_UP_SHARE, (1 - done) / (1 - WARM_UP_SHARE))
-        trainer.optimizer.learning_rate = options.rate * share
+        trainer.optimizer.learning_rate = options.rate * (1 - done)
         trainer.stop_training = done >= 1
+        network.save_weights(weights)
         print(f"{done:4.0%}  step {(index + 1) * STEPS_PER_ROUND}  loss {logs['loss']:.2f}")
 
     trainer.fit(
@@ -70,7 +70,6 @@ def main() -> None:
         shuffle=False,
         verbose=0,
     )
-    network.save_weights(weights)
 
 
 if __name__ == "__main__":

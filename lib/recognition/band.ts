@@ -1,5 +1,7 @@
 import { POINT_SIZE, type Points } from '@/lib/ink/points';
 
+// The bundled network was trained on lines levelled by this. Changing it means training again.
+
 /** A band's height is four standard deviations of its levelled y, weighted by path length. */
 const DEVIATIONS_PER_HEIGHT = 4;
 /** The slope of a few letters is mostly their shapes, so short lines are levelled less. */

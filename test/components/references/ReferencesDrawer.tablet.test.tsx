@@ -8,6 +8,7 @@ import { tabletReferenceAdapters } from '@/services/references/tablet';
 import { fixedTextRecognizer } from '../../support/fixedText';
 import { openReferences } from '../../support/references';
 
+jest.mock('@/services/recognition/tabletNetwork', () => ({ createTabletNetwork: () => ({}) }));
 jest.mock('@/components/search/AlsoInNotes', () => ({ AlsoInNotes: () => null }));
 jest.mock('@/components/cleanup/AskAiButton', () => ({ AskAiButton: () => null }));
 jest.mock('@/components/cleanup/AskAiForAll', () => ({ AskAiForAll: () => null }));

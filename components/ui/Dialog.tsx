@@ -22,7 +22,7 @@ export function Dialog({ title, message, cancelLabel, onCancel, confirm, childre
   return (
     <Overlay label={title} onClose={onCancel}>
       <View style={styles.card}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView style={styles.words} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
@@ -55,6 +55,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: space.md },
+  words: { outlineWidth: 0, outlineStyle: 'solid' },
+  content: { gap: space.md, paddingBottom: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 }));

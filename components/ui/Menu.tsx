@@ -40,7 +40,8 @@ export function Menu({ label, items, at, onClose }: Props) {
   const choose = (item: MenuItem) => {
     onClose();
     if (Platform.OS === 'ios') setWaiting(item);
-    else item.onPress();
+    // A closing menu hands focus back, which must happen before a sheet takes it.
+    else setTimeout(() => item.onPress());
   };
   const runWaiting = () => {
     setWaiting(null);

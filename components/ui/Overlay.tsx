@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useId } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
@@ -63,7 +63,13 @@ export function Overlay({ label, onClose, bare, visible = true, onGone, children
           <View onAccessibilityEscape={onClose} style={styles.content}>
             {children}
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          {/* Not a button: the lift that ends a long press would click it. */}
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            onTouchEnd={(event) => event.preventDefault()}
+            style={StyleSheet.absoluteFill}
+          />
         </KeyboardAvoidingView>
         <NoticesWhenOnTop />
       </GestureHandlerRootView>

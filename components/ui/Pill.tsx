@@ -45,7 +45,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.round,
     borderWidth: size.hairline,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.tint, borderColor: colors.accent },

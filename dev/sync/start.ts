@@ -9,12 +9,12 @@ function causeOf({ message, code }: NodeJS.ErrnoException) {
 }
 
 /** Starts the real sync server, and a stand-in for Google and Apple that it trusts. */
-export async function startSync(databaseUrl = DATABASE_URL): Promise<Companion> {
+export async function startSync(): Promise<Companion> {
   const identity = await startSignInStandIn();
-  const server = await ensureDatabase(databaseUrl)
+  const server = await ensureDatabase(DATABASE_URL)
     .then(() =>
       spawnServer({
-        DATABASE_URL: databaseUrl,
+        DATABASE_URL,
         OIDC_PROVIDERS: JSON.stringify([identity.settings]),
         LISTEN_HOST: '127.0.0.1',
         PORT: '0',

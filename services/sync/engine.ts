@@ -44,7 +44,8 @@ async function pullToEnd(
       for (const { kind, parentId } of changed) untold.push({ kind, parentId });
       onTransfer?.('down', page.records);
       if (!page.more) return page.mark;
-      if (untold.length >= ANNOUNCE_EVERY) announce();
+      // A new tablet shows its first notes at once.
+      if (!query.since || untold.length >= ANNOUNCE_EVERY) announce();
       query = { since: page.since, mark: page.mark };
       await pace();
     }

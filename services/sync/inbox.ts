@@ -13,7 +13,7 @@ async function storeRecords(sql: Sql, records: readonly SyncRecord[]) {
   const { taken, confirmed, refilled, purged } = mergePulled(records, await getRecords(sql, ids));
   if (taken.length > 0) await putRecords(sql, taken, 'synced');
   if (refilled.length > 0) await putRecords(sql, refilled, 'dirty');
-  if (purged.length > 0) await flagPurged(sql, purged);
+  await flagPurged(sql, records, purged);
   await sql.run(`UPDATE records SET dirty = 0 WHERE dirty AND ${AMONG_IDS}`, [idsOf(confirmed)]);
   return [...taken, ...refilled];
 }

@@ -4,7 +4,8 @@ import type { Pace } from '@/lib/pace';
 import type { Sql } from '../database/Database';
 import { RECORD_COLUMNS } from '../records/rows';
 
-const DELETIONS_TURN = 2;
+/** Values of `pushTurn`. */
+const TURNS = { deletedPages: 2, deletedNotes: 3 };
 const ROWS_AT_ONCE = 1000;
 
 /** The first unsent records that meet `condition` and fit in one push; never fewer than one. */
@@ -16,20 +17,28 @@ const unsentWhere = (condition: string) => `SELECT ${RECORD_COLUMNS} FROM (
   ) CROSS JOIN records ON records.rowid = place
   WHERE number = 1 OR bytesSoFar <= ${MAX_BATCH_BYTES}`;
 
-const NEXT_EDITS = unsentWhere(`pushTurn < ${DELETIONS_TURN}`);
+const deletionsIn = (turn: number) => `WITH stuck AS
+    (SELECT DISTINCT parentId AS id FROM records WHERE dirty = 2 AND +kind IN ('stroke', 'page'))
+  ${unsentWhere(`pushTurn = ${turn} AND (id IN
+    (SELECT id FROM stuck UNION SELECT parentId FROM stuck CROSS JOIN records USING (id))
+  ) IS NOT TRUE`)}`;
 
-const NEXT_DELETIONS = `WITH stuck AS
-    (SELECT DISTINCT parentId AS id FROM records WHERE dirty = 2 AND +kind = 'stroke')
-  ${unsentWhere(`pushTurn = ${DELETIONS_TURN} AND (id IN
-    (SELECT id FROM stuck UNION SELECT parentId FROM stuck CROSS JOIN records USING (id))) IS NOT TRUE`)}`;
+const QUEUES = [
+  unsentWhere(`pushTurn < ${TURNS.deletedPages}`),
+  deletionsIn(TURNS.deletedPages),
+  deletionsIn(TURNS.deletedNotes),
+];
 
 /**
  * A deleted note or page waits until the server holds all the ink that it counted. Otherwise a
  * stroke that it never saw could be taken for one of those.
  */
 export async function nextBatch(sql: Sql, limit: number): Promise<SyncRecord[]> {
-  const edits = await sql.all<SyncRecord>(NEXT_EDITS, [limit]);
-  return edits.length > 0 ? edits : sql.all(NEXT_DELETIONS, [limit]);
+  for (const queue of QUEUES) {
+    const batch = await sql.all<SyncRecord>(queue, [limit]);
+    if (batch.length > 0) return batch;
+  }
+  return [];
 }
 
 /** Sets these versions aside, so that they hold nothing else up. */

@@ -37,10 +37,24 @@ const FLAG_EXPIRED = `WITH RECURSIVE expired (id, rev, kind) AS (
   )
   REPLACE INTO purge_flags SELECT id, rev FROM expired`;
 
-export const flagPurged = (sql: Sql, records: readonly SyncRecord[]) =>
-  sql.run(`REPLACE INTO purge_flags SELECT id, rev FROM records WHERE ${AMONG_IDS}`, [
-    idsOf(records),
+/** Flags wait for the end of a pull, which may yet bring ink that revives their note. */
+const ANY_TO_SETTLE = `SELECT 1 FROM sync_cursor CROSS JOIN purge_flags
+  WHERE since IS NULL OR NOT more LIMIT 1`;
+
+const unflag = (sql: Sql, records: readonly { id: string }[]) =>
+  sql.run(`DELETE FROM purge_flags WHERE ${AMONG_IDS}`, [idsOf(records)]);
+
+/** Of the records in a pulled page, leaves just the `purged` ones flagged. */
+export async function flagPurged(
+  sql: Sql,
+  pulled: readonly SyncRecord[],
+  purged: readonly SyncRecord[]
+) {
+  await unflag(sql, pulled);
+  await sql.run(`INSERT INTO purge_flags SELECT id, rev FROM records WHERE ${AMONG_IDS}`, [
+    idsOf(purged),
   ]);
+}
 
 async function settleSome(sql: Sql, newId: () => string) {
   // In the same transaction, so that not even ink written a moment ago is overlooked.
@@ -52,13 +66,13 @@ async function settleSome(sql: Sql, newId: () => string) {
 
   await putRecords(sql, resent, 'dirty');
   await sql.run(`UPDATE records SET body = NULL WHERE ${AMONG_IDS}`, [idsOf(dropped)]);
-  await sql.run(`DELETE FROM purge_flags WHERE ${AMONG_IDS}`, [idsOf(flagged)]);
+  await unflag(sql, flagged);
   return [...revived, ...dropped];
 }
 
 /** Drops each flagged body that lies under a deletion, and queues the others to be sent again. */
 export async function settlePurges({ database, changes, device }: CoreServices, pace: Pace) {
-  while ((await database.all('SELECT 1 FROM purge_flags LIMIT 1')).length > 0) {
+  while ((await database.all(ANY_TO_SETTLE)).length > 0) {
     await pace();
     changes.announce('sync', await database.transaction((sql) => settleSome(sql, device.newId)));
   }
@@ -68,9 +82,10 @@ export async function settlePurges({ database, changes, device }: CoreServices, 
 export async function purgeWithoutAccount(core: CoreServices, pace: Pace) {
   const cutoff = new Date(core.device.now() - PURGE_AFTER_MS).toISOString();
   const hasAccount = await core.database.transaction(async (sql) => {
-    const { since } = await readCursor(sql);
-    if (!since) await sql.run(FLAG_EXPIRED, [cutoff]);
-    return Boolean(since);
+    if ((await readCursor(sql)).since) return true;
+    await sql.run('DELETE FROM purge_flags WHERE (SELECT more FROM sync_cursor)');
+    await sql.run(FLAG_EXPIRED, [cutoff]);
+    return false;
   });
   if (!hasAccount) await settlePurges(core, pace);
 }

@@ -100,6 +100,7 @@ export function createSync(
           const opened = await sessions?.signIn(provider);
           if (!opened) return;
           lastSignIn.setState({ provider });
+          set({ isSheetOpen: false });
           begin(opened);
         } catch {
           toast(t('sync.signInFailed'));

@@ -6,9 +6,12 @@ export const sync = `
   CREATE TABLE sync_cursor (since TEXT, mark TEXT, more INTEGER NOT NULL);
   INSERT INTO sync_cursor VALUES (NULL, NULL, 0);
 
-  -- The order of pushing: what ink hangs from, then ink, then deleted notes and pages.
-  ALTER TABLE records ADD COLUMN pushTurn INTEGER
-    AS (CASE WHEN kind IN ('stroke', 'reference') THEN 1 WHEN deletedAt IS NULL THEN 0 ELSE 2 END);
+  -- The order of pushing: what ink hangs from, then ink, then deleted pages, then deleted notes.
+  ALTER TABLE records ADD COLUMN pushTurn INTEGER AS (CASE
+    WHEN kind IN ('stroke', 'reference') THEN 1
+    WHEN deletedAt IS NULL THEN 0
+    WHEN kind = 'page' THEN 2
+    ELSE 3 END);
   CREATE INDEX unsent_records ON records (pushTurn) WHERE dirty = 1;
 
   -- A record that the server turned down is parked, with dirty = 2, until its next edit.

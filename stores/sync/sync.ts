@@ -43,10 +43,13 @@ export function createSync(
   let loop: SyncLoop | null = null;
 
   return createStore<Sync>()((set, get) => {
-    function begin(opened: Session) {
+    function begin(opened: Session, onRefusedAtOnce?: () => void) {
       let hasSettled = false;
       const report: SyncReport = (status, progress) => {
-        if (status === 'refused') return lapse();
+        if (status === 'refused') {
+          if (!hasSettled) onRefusedAtOnce?.();
+          return lapse();
+        }
         // Later on, a question waits on the note list, so that it never springs up under the pen.
         if (isQuestion(status) && !hasSettled) set({ isSheetOpen: true });
         hasSettled ||= status !== 'syncing';
@@ -101,7 +104,7 @@ export function createSync(
           if (!opened) return;
           lastSignIn.setState({ provider });
           set({ isSheetOpen: false });
-          begin(opened);
+          begin(opened, () => toast(t('sync.signInRefused')));
         } catch {
           toast(t('sync.signInFailed'));
         } finally {

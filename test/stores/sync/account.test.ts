@@ -28,6 +28,13 @@ test('no request is made before a sign-in, or after one that is cancelled or fai
   expect(server.requests).toEqual([]);
 });
 
+test('a new sign-in that the server refuses is explained', async () => {
+  const { server, signIn, state, toast } = await launch();
+  server.faults.refuses = () => true;
+  await signIn();
+  expect([state().status, toast()]).toEqual(['off', expect.stringMatching('did not accept')]);
+});
+
 test('a sign-in outlasts a restart, and a sign-out does too', async () => {
   const second = await launch(await withSyncedNote());
   expect(second.state()).toMatchObject({ status: 'synced', provider: 'Google' });

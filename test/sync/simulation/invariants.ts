@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { isNewer } from '@/lib/merge/order';
 import { standingVerdicts } from '@/lib/references/verdicts';
-import { createCoreStores } from '@/stores/core';
-import { createEditorStores } from '@/stores/editor';
-import { shownPageIds } from '@/stores/editor/state';
-import { until } from '../../support/until';
+import { openEditor } from '../../support/editor';
 
 const survives = ({ tablet }) => !tablet.isLost;
 
@@ -117,10 +114,8 @@ function lastWordsStand({ ledger }, fresh) {
 async function notesShowAPage(_world, fresh) {
   const withPages = fresh.pages().map(({ noteId }) => noteId);
   for (const id of fresh.noteIds().filter((noteId) => !withPages.includes(noteId))) {
-    const { open, state } = createEditorStores(fresh, createCoreStores(fresh)).createEditor(id);
-    const close = open();
-    await until(() => state.getState().status === 'ready');
-    assert.equal(shownPageIds(state.getState()).length, 1, `Note ${id} shows no page`);
+    const { pageIds, close } = await openEditor(fresh, id);
+    assert.equal(pageIds().length, 1, `Note ${id} shows no page`);
     close();
   }
 }

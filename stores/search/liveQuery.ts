@@ -1,0 +1,56 @@
+import { createStore } from 'zustand/vanilla';
+import type { ChangeFeed } from '@/services/records/changes';
+import { createLiveView, type LiveView, type LoadStatus } from '../library/liveView';
+import type { BackgroundReading } from './backgroundReading';
+
+/** What can change an answer. */
+export interface Sources {
+  changes: ChangeFeed;
+  backgroundReading: BackgroundReading;
+}
+
+export interface LiveQuery<Question, Answer> extends LiveView {
+  status: LoadStatus;
+  question: Question;
+  /** It stays while the next one loads, so that the screen never blanks between keys. */
+  answer: Answer | null;
+  ask(question: Question): Promise<void>;
+}
+
+/** A question about the notes, whose answer keeps up with edits and with what has been read. */
+export function createLiveQuery<Question, Answer>(
+  { changes, backgroundReading }: Sources,
+  first: Question,
+  answerTo: (question: Question) => Promise<Answer>
+) {
+  return createStore<LiveQuery<Question, Answer>>()((set, get) => {
+    const { reload, follow } = createLiveView(changes, () =>
+      answerTo(get().question).then(
+        (answer) => set({ status: 'ready', answer }),
+        () => set({ status: 'failed' })
+      )
+    );
+    return {
+      status: 'loading',
+      question: first,
+      answer: null,
+      reload,
+
+      ask(question) {
+        set({ question });
+        return reload();
+      },
+
+      follow() {
+        const ignoreEdits = follow();
+        const ignoreReadings = backgroundReading.subscribe((now, before) => {
+          if (now.revision !== before.revision) reload();
+        });
+        return () => {
+          ignoreEdits();
+          ignoreReadings();
+        };
+      },
+    };
+  });
+}

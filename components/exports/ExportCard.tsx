@@ -9,17 +9,17 @@ import { CardButton } from './CardButton';
 import { ProblemNotice } from './ProblemNotice';
 
 export function ExportCard() {
-  const { backup, backupHistory } = useStores();
+  const { backup, backupHistory, saves } = useStores();
   const { step, exportProblem, exportAll, cancel } = useStore(backup);
   const { lastExportAt } = useStore(backupHistory);
+  const unsaved = useStore(saves, ({ failing }) => failing);
   return (
     <Card title={t('backup.export.heading')} footnote={t('backup.export.footnote')}>
       <CardBody>
         <Text>{t('backup.export.about')}</Text>
         <CardButton
           label={t('backup.export.button')}
-          // Merge takes over as the main action.
-          variant={step?.name === 'review' ? 'outlined' : 'filled'}
+          variant="filled"
           glyph={Share}
           disabled={step !== null}
           onPress={exportAll}
@@ -32,6 +32,9 @@ export function ExportCard() {
       </CardBody>
       {step?.name === 'exporting' && <BackupProgress {...step} onCancel={cancel} />}
       {exportProblem && <ProblemNotice {...exportProblem} />}
+      {unsaved && (
+        <ProblemNotice title={t('backup.export.incomplete')} cause={t('backup.export.unsaved')} />
+      )}
     </Card>
   );
 }

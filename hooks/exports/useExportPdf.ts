@@ -1,4 +1,16 @@
-import { useStore } from 'zustand';
+import { useCallback } from 'react';
+import { t } from '@/locales';
 import { useStores } from '../useStores';
 
-export const useExportPdf = () => useStore(useStores().pdfExport, (state) => state.exportNote);
+/** A PDF is made from what is stored, so the last strokes are saved first. */
+export function useExportPdf() {
+  const { pdfExport, saves, toasts } = useStores();
+  return useCallback(
+    async (noteId: string) => {
+      await saves.getState().flush();
+      if (saves.getState().failing) toasts.getState().show(t('pdf.failed'));
+      else await pdfExport.getState().exportNote(noteId);
+    },
+    [pdfExport, saves, toasts]
+  );
+}

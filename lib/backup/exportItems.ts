@@ -1,15 +1,15 @@
 import { parseBody } from '@/contract/bodies';
 import type { RecordKind, SyncRecord } from '@/contract/record';
-import { unpackPoints } from '../ink/packing';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../ink/page';
 import type { Pace } from '../pace';
+import { holdsWholePoints } from './wholePoints';
 
 export type StrokeRow = Pick<SyncRecord, 'id' | 'generation' | 'updatedAt' | 'rev' | 'body'>;
 
 /** Null when this release cannot read the stroke. */
 export function strokeItem({ id, generation, updatedAt, rev, body }: StrokeRow, pageId: string) {
   const fields = parseBody('stroke', body);
-  if (!fields || !unpackPoints(fields.packedPoints)) return null;
+  if (!fields || !holdsWholePoints(fields.packedPoints)) return null;
   return { id, pageId, ...fields, updatedAt, deletedAt: null, generation, rev };
 }
 

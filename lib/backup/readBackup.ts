@@ -46,4 +46,5 @@ export async function readBackup(
 
   await readContents(scan, (entry) => waiting.push(entry));
   await handOn();
+  await progress(1);
 }

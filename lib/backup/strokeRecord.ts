@@ -1,13 +1,14 @@
 import type { SyncRecord } from '@/contract/record';
-import { packPoints, unpackPoints } from '../ink/packing';
+import { packPoints } from '../ink/packing';
 import { NEUTRAL_PRESSURE, pointsFromSamples } from '../ink/points';
 import { shapePoints } from '../ink/shapes';
 import { InvalidBackup } from './InvalidBackup';
 import { type Item, recordOf } from './items';
+import { holdsWholePoints } from './wholePoints';
 
 function packedPointsOf({ packedPoints, points, shapeKind, place }: Item<'strokes'>): string {
   if (packedPoints !== undefined) {
-    if (unpackPoints(packedPoints)) return packedPoints;
+    if (holdsWholePoints(packedPoints)) return packedPoints;
     throw new InvalidBackup({ code: 'badField', field: 'packedPoints', ...place });
   }
   if (!points?.length) throw new InvalidBackup({ code: 'badField', field: 'points', ...place });

@@ -6,6 +6,9 @@ const TYPES = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
 };
 
+/** Android copies each write into its small Java heap. */
+const WRITE_BYTES = 4 * 1024 * 1024;
+
 /**
  * An empty file for the share sheet. The receiving app may read it long after the sheet has closed,
  * so it stays in the cache until the next file of its type is made.
@@ -21,7 +24,8 @@ export function createOutgoingFile(name: string, extension: keyof typeof TYPES) 
     append(bytes: Uint8Array) {
       const handle = file.open(FileMode.Append);
       try {
-        handle.writeBytes(bytes);
+        for (let at = 0; at < bytes.length; at += WRITE_BYTES)
+          handle.writeBytes(bytes.slice(at, at + WRITE_BYTES));
       } finally {
         handle.close();
       }

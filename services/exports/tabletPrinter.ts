@@ -11,8 +11,8 @@ async function print(html: string) {
 
 export const tabletPrinter: Printer = {
   async prepare(note) {
-    // Loaded here, to keep the PDF library out of the app's start.
-    const { printInParts } = await import('./printInParts');
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the PDF library out of the app's start
+    const { printInParts }: typeof import('./printInParts') = require('./printInParts');
     const pdf = await printInParts(note, print);
     return {
       deliver() {

@@ -3,10 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { Progress } from '@/lib/progress';
 import { t } from '@/locales';
 import type { Services } from '@/services';
+import type { PickedFile } from '@/services/exports/Files';
 import type { ImportSummary } from '@/services/exports/importBackup';
 import type { CoreStores } from '../core';
 import { createJob, type Job } from './job';
-import { exportFailure, importProblem, incompleteExport, type Problem } from './problems';
+import { exportFailure, importFailure, incompleteExport, type Problem } from './problems';
 
 export interface Working {
   name: 'exporting' | 'reading' | 'merging';
@@ -70,16 +71,32 @@ export function createBackup(
         set({ step: { name: 'review', fileName, summary, answer } })
       );
 
-    function showImportProblem(error: unknown) {
-      const problem = importProblem(error);
-      set({ importProblem: problem });
-      // A merge may outlast the screen.
-      if (get().step?.name === 'merging') say(problem.title);
+    async function runExport(): Promise<Problem | null> {
+      const now = device.now();
+      try {
+        const name = t('backup.fileName', { day: dayOf(now) });
+        const { leftOut } = await service.saveBackup(name, begin('exporting'));
+        backupHistory.setState({ lastExportAt: now });
+        if (leftOut > 0) return incompleteExport(leftOut);
+      } catch {
+        if (!job?.isCancelled()) return exportFailure();
+        say(t('backup.export.canceled'));
+      }
+      return null;
     }
 
-    function finish() {
-      job = undefined;
-      set({ step: null });
+    async function runImport(file: PickedFile): Promise<Problem | null> {
+      try {
+        const staged = await service.stageImport(file, begin('reading'));
+        if (await review(file.name, staged.summary)) {
+          await service.mergeImport(staged, begin('merging'));
+          say(t('backup.import.merged'));
+        }
+      } catch (error) {
+        if (!job?.isCancelled()) return importFailure(error);
+        say(t('backup.import.canceled'));
+      }
+      return null;
     }
 
     return {
@@ -87,38 +104,21 @@ export function createBackup(
       ...NO_PROBLEMS,
 
       async exportAll() {
-        if (get().step) return;
-        const progress = begin('exporting');
-        const now = device.now();
-        try {
-          const name = t('backup.fileName', { day: dayOf(now) });
-          const { leftOut } = await service.saveBackup(name, progress);
-          backupHistory.setState({ lastExportAt: now });
-          if (leftOut > 0) set({ exportProblem: incompleteExport(leftOut) });
-        } catch {
-          if (job?.isCancelled()) say(t('backup.export.canceled'));
-          else set({ exportProblem: exportFailure() });
-        }
-        finish();
+        if (!get().step) set({ exportProblem: await runExport(), step: null });
       },
 
       async importFile() {
-        const file = await service.pickFile().catch(showImportProblem);
+        const file = await service
+          .pickFile()
+          .catch((error) => set({ importProblem: importFailure(error) }));
         if (!file) return;
-        if (get().step) return file.release();
-        try {
-          const staged = await service.stageImport(file, begin('reading'));
-          await job?.pace();
-          if (await review(file.name, staged.summary)) {
-            await service.mergeImport(staged, begin('merging'));
-            say(t('backup.import.merged'));
-          }
-        } catch (error) {
-          if (job?.isCancelled()) say(t('backup.import.canceled'));
-          else showImportProblem(error);
+        if (!get().step) {
+          const importProblem = await runImport(file);
+          // A merge may outlast the screen.
+          if (importProblem && get().step?.name === 'merging') say(t('backup.import.notMerged'));
+          set({ importProblem, step: null });
+          await service.discardImport();
         }
-        await service.discardImport();
-        finish();
         file.release();
       },
 

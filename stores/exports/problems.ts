@@ -14,7 +14,7 @@ const LIMITS = {
   maxStoredKib: MAX_BODY_BYTES / 1024,
 };
 
-export function importProblem(error: unknown): Problem {
+export function importFailure(error: unknown): Problem {
   if (!(error instanceof InvalidBackup))
     return { title: t('backup.import.failed'), cause: t('backup.import.failedCause') };
   const flaw = t(`backup.flaw.${error.flaw.code}`, { ...LIMITS, ...error.flaw });

@@ -10,17 +10,19 @@ const cellAt = (at: number, cells: number) => Math.max(0, Math.min(cells - 1, (a
 
 /** Finds things by their place on the page, without looking at all of them. */
 export class Grid<T> {
-  private readonly cells: { item: T; box: Box }[][] = [];
+  private readonly cells: Map<T, Box>[] = [];
 
+  /** An item that has grown may be added again. */
   add(item: T, box: Box) {
-    const entry = { item, box };
-    for (const cell of this.cellsUnder(box)) cell.push(entry);
+    for (const cell of this.cellsUnder(box)) cell.set(item, box);
   }
 
   touching(box: Box): Set<T> {
     const found = new Set<T>();
     for (const cell of this.cellsUnder(box)) {
-      for (const entry of cell) if (boxesOverlap(box, entry.box)) found.add(entry.item);
+      cell.forEach((other, item) => {
+        if (boxesOverlap(box, other)) found.add(item);
+      });
     }
     return found;
   }
@@ -32,7 +34,7 @@ export class Grid<T> {
     const bottom = cellAt(y + h, ROWS);
     for (let row = cellAt(y, ROWS); row <= bottom; row++) {
       for (let at = row * COLUMNS + left; at <= row * COLUMNS + right; at++) {
-        this.cells[at] ??= [];
+        this.cells[at] ??= new Map();
         cells.push(this.cells[at]);
       }
     }

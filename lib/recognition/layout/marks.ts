@@ -6,6 +6,8 @@ import type { Row } from './row';
 /** How far a line's marks lie from its middle and its ends. Dots of "i" fly high. */
 export const MARK_REACH = { above: 1.8, below: 1.2, beside: 3 };
 const USUAL_DROP = -0.2;
+/** A wide "Z" climbs as little as a bar does, so marks can be taller than their line. */
+const MAX_HEIGHT = 2;
 
 /** A mark goes more readily with the letters that were written just before or after it. */
 const STROKES_APART = 4;
@@ -14,12 +16,11 @@ const LATENESS_COST = 0.5;
 const SIZE_COST = 0.3;
 
 const BULLET = { gap: 0.4, drop: 0.6, height: 0.4, width: 2.5 };
-/** Lower and longer than the foot of an "E". */
-const UNDERLINE = { drop: 0.35, width: 1.3 };
-/** Higher and longer than the bar of a "T": most often, the underline of the line above. */
-const OVERLINE = { drop: -0.8, width: 2.5 };
-/** Longer than any dash or crossbar. */
-const RULE_WIDTH = 5;
+/** A rule is longer than the foot of an "E", and lies this far from the line's middle or ends. */
+const RULE = { width: 1.8, thickness: 0.3, under: 0.35, over: -0.8, beside: 0.5 };
+/** The longest bar of a "T", and the longest dash. */
+const CROSSBAR_WIDTH = 2.5;
+const DASH_WIDTH = 5;
 
 /** Where a mark lies by a row, in the row's heights. */
 export function placeMark(mark: Piece, row: Row) {
@@ -34,9 +35,9 @@ export function placeMark(mark: Piece, row: Row) {
 }
 
 export function markCost(mark: Piece, row: Row): number {
-  const { drop, gap, unit } = placeMark(mark, row);
+  const { drop, gap, height, unit } = placeMark(mark, row);
   const { above, below, beside } = MARK_REACH;
-  if (-drop > above || drop > below || gap > beside || mark.band.height > unit) return Infinity;
+  if (-drop > above || drop > below || gap > beside || height > MAX_HEIGHT) return Infinity;
   const isPrompt = row
     .piecesAround(mark.band.x, 2 * STROKES_APART)
     .some(({ order }) => Math.abs(order - mark.order) <= STROKES_APART);
@@ -51,12 +52,11 @@ export function isBullet(mark: Piece, row: Row): boolean {
   return isSmall && gap > BULLET.gap && Math.abs(drop) < BULLET.drop;
 }
 
-/** A line drawn under, over or through writing is no part of what it says. */
+/** A line drawn under, over, beside or through writing is no part of what it says. */
 export function isRule(mark: Piece, row: Row): boolean {
-  const { drop, width } = placeMark(mark, row);
-  return (
-    (drop > UNDERLINE.drop && width > UNDERLINE.width) ||
-    (drop < OVERLINE.drop && width > OVERLINE.width) ||
-    (width > RULE_WIDTH && isStraight(mark))
-  );
+  const { drop, gap, width, height } = placeMark(mark, row);
+  if (width < RULE.width) return false;
+  const isOutside = drop > RULE.under || (drop < RULE.over && width > CROSSBAR_WIDTH);
+  if (!isStraight(mark)) return isOutside && height < RULE.thickness * width;
+  return isOutside || gap > RULE.beside || width > DASH_WIDTH;
 }

@@ -70,6 +70,11 @@ describe('a line of writing', () => {
     await expectLines(line, [line]);
   });
 
+  it('keeps a capital as wide and flat as a bar', async () => {
+    const line = [...draw('10,166 92,166 10,200 95,200'), ...handwrite('ech 4:6')];
+    await expectLines(line, [line]);
+  });
+
   it('takes numbers that fill a blank later', async () => {
     const [book, next] = [handwrite('Romans'), handwrite('all things for good', { y: 256 })];
     const numbers = handwrite('8:28', { x: 320 });
@@ -166,6 +171,7 @@ describe('drawings by a reference', () => {
     ['a dot for a bullet', draw('75,187')],
     ['a dash for a bullet', draw('60,187 78,187')],
     ['a star', draw('450,90 505,270 360,160 540,160 395,270 450,90')],
+    ['a cross', draw('380,140 380,290', '340,185 420,185')],
     ['a divider', draw('335,60 335,700')],
   ])('leave out %s', async (_, drawing) => {
     await expectLines([...reference, ...drawing], [reference]);

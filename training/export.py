@@ -6,13 +6,13 @@ from pathlib import Path
 import keras
 import tensorflow as tf
 
-from network import build_network, read_shape
+from network import WEIGHTS, build_network, read_shape
 
 
 def export(work: Path, target: Path) -> None:
     shape = read_shape(work)
     network = build_network(shape, shape.window_steps)
-    network.load_weights(work / "ink.weights.h5")
+    network.load_weights(work / WEIGHTS)
     # Tablets cannot resize an input, so every size is fixed.
     window = keras.Input(shape.picture(shape.window_steps), batch_size=1)
     model = keras.Model(window, keras.layers.Softmax()(network(window)))

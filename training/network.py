@@ -7,6 +7,8 @@ from pathlib import Path
 import keras
 from keras import layers
 
+WEIGHTS = "ink.weights.h5"
+
 CHANNELS = 144
 BLOCKS = 6
 

@@ -8,10 +8,11 @@ from pathlib import Path
 import keras
 
 from batches import read_batches
-from network import Shape, build_network, read_shape
+from network import WEIGHTS, Shape, build_network, read_shape
+from sharing import SharedWeights
 
 WARM_UP_RATE = 1e-3
-STEPS_PER_ROUND = 150
+STEPS_PER_ROUND = 40
 
 
 def parse_options() -> argparse.Namespace:
@@ -19,6 +20,7 @@ def parse_options() -> argparse.Namespace:
     parser.add_argument("work", type=Path, help="holds shape.json and the weights")
     parser.add_argument("feed", nargs="+", help="a command that writes strips, given a seed")
     parser.add_argument("--minutes", type=float, default=20)
+    parser.add_argument("--workers", type=int, default=1, help="how many share the folder")
     parser.add_argument("--feeds", type=int, default=1, help="each needs 2 GB of memory")
     parser.add_argument("--batch", type=int, default=128)
     parser.add_argument("--rate", type=float, default=3e-3, help="the peak learning rate")
@@ -46,9 +48,7 @@ def main() -> None:
     keras.utils.set_random_seed(options.seed)
     keras.config.set_dtype_policy(options.precision)
     network = build_network(shape, shape.strip_steps)
-    weights = options.work / "ink.weights.h5"
-    if weights.exists():
-        network.load_weights(weights)
+    shared = SharedWeights(network, options.work / WEIGHTS, options.workers)
     trainer = build_trainer(network, shape)
 
     # The first step compiles, so the clock starts after it.
@@ -59,7 +59,7 @@ def main() -> None:
         done = (time.monotonic() - start) / (60 * options.minutes)
         trainer.optimizer.learning_rate = options.rate * (1 - done)
         trainer.stop_training = done >= 1
-        network.save_weights(weights)
+        shared.merge()
         print(f"{done:4.0%}  step {(index + 1) * STEPS_PER_ROUND}  loss {logs['loss']:.2f}")
 
     trainer.fit(

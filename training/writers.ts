@@ -36,9 +36,11 @@ const isReadable = (text: string) => [...text].every((character) => CLASS_OF.has
 
 function addGlyph({ glyphs }: Writer, { text, ink }: Writing) {
   const lacksADot = ':;'.includes(text) && ink.length < 2;
-  if (lacksADot || (/\w/.test(text) && boundsOf(ink).height === 0)) return;
+  const { height, size } = boundsOf(ink);
+  const isTooFlat = /\w/.test(text) && height <= size / 3.5;
+  if (lacksADot || isTooFlat) return;
   const known = glyphs.get(text) ?? [];
-  known.push(simplify(ink, boundsOf(ink).size));
+  known.push(simplify(ink, size));
   glyphs.set(text, known);
 }
 

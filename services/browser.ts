@@ -1,5 +1,5 @@
 import type { Adapters } from '.';
-import { browserCleanupAdapters } from './cleanup/browser';
+import { VENDOR_ORIGINS } from './cleanup';
 import { connectInBrowser } from './database/expoSqlite';
 import { browserDevice } from './device/browserDevice';
 import { browserExportAdapters } from './exports/browser';
@@ -13,6 +13,6 @@ export function browserAdapters(): Adapters {
     references: browserReferenceAdapters(),
     exports: browserExportAdapters(),
     sync: browserSyncAdapters(),
-    cleanup: browserCleanupAdapters(),
+    cleanup: { origins: VENDOR_ORIGINS },
   };
 }

@@ -27,7 +27,7 @@ export function createServices(adapters: Adapters) {
     search: createSearchServices(core),
     exports: createExportServices(core, adapters.exports),
     sync: createSyncServices(core, adapters.sync),
-    cleanup: createCleanupServices(core, adapters.cleanup),
+    cleanup: createCleanupServices(adapters.cleanup),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Adapters } from '.';
-import { tabletCleanupAdapters } from './cleanup/tablet';
+import { VENDOR_ORIGINS } from './cleanup';
+import { findDeviceModel } from './cleanup/deviceModel';
 import { connectOnTablet } from './database/expoSqlite';
 import { tabletDevice } from './device/tabletDevice';
 import { tabletExportAdapters } from './exports/tablet';
@@ -13,6 +14,6 @@ export function tabletAdapters(): Adapters {
     references: tabletReferenceAdapters(),
     exports: tabletExportAdapters(),
     sync: tabletSyncAdapters(),
-    cleanup: tabletCleanupAdapters(),
+    cleanup: { origins: VENDOR_ORIGINS, findDeviceModel },
   };
 }

@@ -1,4 +1,6 @@
 import type { Reference } from '@/lib/references/reference';
+import { t } from '@/locales';
+import { AskAi } from './AskAi';
 
 interface Props {
   /** Amber, and not ruled on by the writer. */
@@ -8,6 +10,6 @@ interface Props {
 }
 
 /** In the Correction sheet's footer, between Dismiss and Confirm. */
-export function AskAiButton(_props: Props) {
-  return null;
+export function AskAiButton({ reference, onSettled }: Props) {
+  return <AskAi label={t('cleanup.ask')} references={[reference]} onSettled={onSettled} />;
 }

@@ -1,4 +1,6 @@
 import type { Reference } from '@/lib/references/reference';
+import { t } from '@/locales';
+import { AskAi } from './AskAi';
 
 interface Props {
   /** The note's amber references that the writer has not ruled on: at least one. */
@@ -6,6 +8,6 @@ interface Props {
 }
 
 /** Above the rows of the References drawer, within its margins. */
-export function AskAiForAll(_props: Props) {
-  return null;
+export function AskAiForAll({ references }: Props) {
+  return <AskAi label={t('cleanup.askAll')} references={references} />;
 }

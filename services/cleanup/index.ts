@@ -1,7 +1,27 @@
-import type { CoreServices } from '../core';
+import { anthropic } from './anthropic';
+import type { Account, CleanupProvider } from './CleanupProvider';
+import { hostedProvider } from './hostedProvider';
+import { openai } from './openai';
 
-export type CleanupAdapters = object;
+const WIRES = { openai, anthropic };
 
-export function createCleanupServices(_core: CoreServices, _adapters: CleanupAdapters) {
-  return {};
+export type Vendor = keyof typeof WIRES;
+
+export const VENDOR_ORIGINS = {
+  openai: 'https://api.openai.com',
+  anthropic: 'https://api.anthropic.com',
+};
+
+export interface CleanupAdapters {
+  origins: Record<Vendor, string>;
+  /** The device's own model, while it has one that is turned on. */
+  findDeviceModel?(): CleanupProvider | null;
+}
+
+export function createCleanupServices({ origins, findDeviceModel }: CleanupAdapters) {
+  return {
+    onDevice: () => findDeviceModel?.() ?? null,
+    hosted: (vendor: Vendor, account: Account) =>
+      hostedProvider(WIRES[vendor], origins[vendor], account),
+  };
 }

@@ -1,11 +1,14 @@
 import type { Services } from '@/services';
 import type { CoreStores } from '../core';
 import type { createReferenceStores } from '../references';
+import { createAsking } from './asking';
+import { createCleanupSetup } from './setup';
 
 export function createCleanupStores(
-  _services: Services,
-  _core: CoreStores,
-  _references: ReturnType<typeof createReferenceStores>
+  services: Services,
+  core: CoreStores,
+  references: ReturnType<typeof createReferenceStores>
 ) {
-  return {};
+  const cleanupSetup = createCleanupSetup(services, core);
+  return { cleanupSetup, asking: createAsking(services, core, references, cleanupSetup) };
 }

@@ -1,5 +1,0 @@
-import type { CleanupAdapters } from '.';
-
-export function browserCleanupAdapters(): CleanupAdapters {
-  return {};
-}

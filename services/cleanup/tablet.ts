@@ -1,5 +1,0 @@
-import type { CleanupAdapters } from '.';
-
-export function tabletCleanupAdapters(): CleanupAdapters {
-  return {};
-}

@@ -29,6 +29,7 @@ async function withAi(provider, key, ...pages) {
     app.stores
   );
   toasts = app.stores.toasts;
+  await app.stores.startup.getState().open();
   if (provider) cleanupSetup.settings.setState({ provider });
   await cleanupSetup.saveKey(provider ?? 'openai', key);
   const note = await app.openNote(...pages);

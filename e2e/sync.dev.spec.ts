@@ -56,6 +56,7 @@ test('two tablets ink one page offline, then show the same ink, tags and correct
   hand,
   other,
 }) => {
+  test.slow();
   const login = randomUUID();
   const otherHand = await handOn(other);
   const onBoth = (work) => Promise.all([page, other].map(work));

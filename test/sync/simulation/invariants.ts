@@ -99,11 +99,16 @@ function lastWordsStand({ ledger }, fresh) {
     row,
     ...rows.filter(({ parentId }) => parentId === row.id).flatMap(withAllUnder),
   ];
-  for (const { record, heldInk } of [...latest.values()].filter(survives)) {
+  // Between deletions stamped in the same millisecond, reviving either one outranks both.
+  const withSameStamp = ({ id, updatedAt }) =>
+    deletionsOver(ledger, { pageId: id }).filter(({ record }) => record.updatedAt === updatedAt);
+  const sawEverything = ({ record, heldInk }) =>
+    heldInk.length === ledger.strokesUnder(record.id).length;
+  for (const { record } of [...latest.values()].filter(survives)) {
     const { id, kind, deletedAt } = record;
     if (!deletedAt) {
       assert(kind !== 'note' || fresh.noteIds().includes(id), `Note ${id} is gone`);
-    } else if (heldInk.length === ledger.strokesUnder(id).length) {
+    } else if (withSameStamp(record).every(sawEverything)) {
       assert(fresh.row(id).deletedAt, `The deletion of ${id} saw everything, yet was undone`);
       for (const row of withAllUnder(fresh.row(id)))
         assert.equal(row.body, null, `The body of ${row.id} outlived its purge`);

@@ -33,7 +33,7 @@ function warp(ink: Ink): Ink {
   const amount = between(0, 1);
   const stretch = factor(0.17);
   const slant = noise(0.2) - 0.04;
-  const slope = noise(chance(0.2) ? 0.13 : 0.04);
+  const slope = noise(chance(0.2) ? 0.2 : 0.04);
   const across = ripple(0.1 * amount, between(1.2, 3));
   const down = ripple(0.08 * amount, between(1.2, 3));
   const wander = ripple(0.16 * amount, between(5, 16));

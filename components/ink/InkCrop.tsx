@@ -22,6 +22,19 @@ interface Props {
   mark?: Box;
 }
 
+/** Neighbouring strokes that look alike share a path, since each path is a native view. */
+function Strokes({ strokes, opaque }: { strokes: readonly Stroke[]; opaque?: boolean }) {
+  const runs: { id: string; fill: string; fillOpacity: number; d: string }[] = [];
+  for (const stroke of strokes) {
+    const { id, color: fill } = stroke;
+    const fillOpacity = opaque ? 1 : stroke.opacity;
+    const run = runs.at(-1);
+    if (run?.fill === fill && run.fillOpacity === fillOpacity) run.d += cachedOutline(stroke);
+    else runs.push({ id, fill, fillOpacity, d: cachedOutline(stroke) });
+  }
+  return runs.map(({ id, ...path }) => <Path key={id} {...path} />);
+}
+
 /** A piece of handwriting on a strip of paper, as wide as its container. */
 export function InkCrop({ pageId, box, height, strokeIds, mark }: Props) {
   const { notebook } = useStores();
@@ -64,18 +77,9 @@ export function InkCrop({ pageId, box, height, strokeIds, mark }: Props) {
         )}
         <G transform={`scale(${1 / OUTLINE_SCALE})`}>
           <G opacity={HIGHLIGHTER_OPACITY}>
-            {highlights.map((stroke) => (
-              <Path key={stroke.id} d={cachedOutline(stroke)} fill={stroke.color} />
-            ))}
+            <Strokes opaque strokes={highlights} />
           </G>
-          {ink.map((stroke) => (
-            <Path
-              key={stroke.id}
-              d={cachedOutline(stroke)}
-              fill={stroke.color}
-              fillOpacity={stroke.opacity}
-            />
-          ))}
+          <Strokes strokes={ink} />
         </G>
       </Svg>
     </View>

@@ -13,9 +13,12 @@ export function createRecords(database: Database, changes: ChangeFeed, { now, ne
       sql,
       edits.map(({ id }) => id)
     );
+    /** Counts what earlier edits of this batch have added, too. */
+    const inkUnder = (id: string) =>
+      putRecords(sql, [...stored.values()], 'dirty').then(() => countInk(sql, id));
     for (const edit of edits) {
       const holdsInk = edit.kind === 'note' || edit.kind === 'page';
-      const inkSeen = edit.deleted && holdsInk ? await countInk(sql, edit.id) : null;
+      const inkSeen = edit.deleted && holdsInk ? await inkUnder(edit.id) : null;
       stored.set(
         edit.id,
         editRecord(stored.get(edit.id), edit, { now: now(), rev: newId(), inkSeen })

@@ -30,8 +30,15 @@ export function createSaves({ records, device }: CoreServices) {
   return createStore<Saves>()((set, get) => {
     async function saveAll() {
       try {
-        for (; waiting.length > 0; waiting.shift())
-          await records.edit(recordEdits(waiting[0].noteId, waiting[0].step), 'editor');
+        while (waiting.length > 0) {
+          // Usually one step. On slow storage, those that queued up meanwhile go together.
+          const { length } = waiting;
+          await records.edit(
+            waiting.flatMap(({ noteId, step }) => recordEdits(noteId, step)),
+            'editor'
+          );
+          waiting.splice(0, length);
+        }
         letClose?.();
         letClose = undefined;
       } catch {

@@ -1,3 +1,4 @@
+import { strokeToBody } from '@/lib/ink/stroke';
 import { createCoreServices } from '@/services/core';
 import { getRecords, putRecords } from '@/services/records/rows';
 import { openCore, testDevice } from '../support/device';
@@ -40,6 +41,15 @@ test('a deleted note counts all the ink under it, erased strokes too', async () 
   await records.edit([{ kind: 'note', id: noteId, parentId: null, deleted: true }]);
   expect((await record(noteId)).inkSeen).toBe(5);
   expect(await notebook.note(noteId)).toBeNull();
+});
+
+test('a deletion counts ink that is saved in the same transaction', async () => {
+  const { records, noteId, pageId, strokes, record } = await inkedNote();
+  await records.edit([
+    { kind: 'stroke', id: 'late', parentId: pageId, body: strokeToBody(strokes[0]) },
+    { kind: 'page', id: pageId, parentId: noteId, deleted: true },
+  ]);
+  expect((await record(pageId)).inkSeen).toBe(4);
 });
 
 test("a note's date follows its ink in whatever order the records arrive", async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -25,11 +25,13 @@ export function NoteGrid({ menuFor }: { menuFor(note: ListedNote): MenuItem[] })
   const { height, isPhone } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [scrolledRow, setScrolledRow] = useState(0);
+  // The first render is just what can be seen.
+  const spareRows = useDeferredValue(SPARE_ROWS, 0);
 
   const rows = Math.ceil(count / columns);
   const topRow = Math.min(scrolledRow, rows - 1);
   const seen = spanInWindow(grid, topRow, height);
-  const { first: from, end } = spanInWindow(grid, topRow, height, SPARE_ROWS);
+  const { first: from, end } = spanInWindow(grid, topRow, height, spareRows);
   useEffect(() => reach({ first: from, end }), [reach, from, end]);
 
   const clearance = bottom + space.xl + (isPhone ? size.bar : 0);

@@ -6,7 +6,18 @@ export interface RuledPage {
   ruling: Ruling;
 }
 
-/** Each asked page, with its present `inkVersion` and whether its stored picture shows that. */
+interface Thumbnail extends RuledPage {
+  inkVersion: number;
+  image: string;
+}
+
+interface Found extends RuledPage {
+  /** The page's last picture, and whether it shows the page as it is at `inkVersion`. */
+  image: string | null;
+  isCurrent: 0 | 1;
+  inkVersion: number;
+}
+
 const LOOK_UP = `
   SELECT asked.*, image, ifnull(page.inkVersion, 0) AS inkVersion,
     stored.inkVersion IS ifnull(page.inkVersion, 0) AND stored.ruling IS asked.ruling AS isCurrent
@@ -17,15 +28,7 @@ const LOOK_UP = `
 /** Small pictures of pages, kept so that each is drawn once. */
 export function createThumbnailCache(database: Database) {
   return {
-    /** The page's last picture, which may be out of date. */
-    async find(page: RuledPage) {
-      const [found] = await database.all<{
-        image: string | null;
-        inkVersion: number;
-        isCurrent: 0 | 1;
-      }>(LOOK_UP, [JSON.stringify([page])]);
-      return found;
-    },
+    find: (pages: readonly RuledPage[]) => database.all<Found>(LOOK_UP, [JSON.stringify(pages)]),
 
     staleAmong: (pages: readonly RuledPage[]) =>
       database.all<RuledPage>(`SELECT pageId, ruling FROM (${LOOK_UP}) WHERE NOT isCurrent`, [
@@ -33,10 +36,13 @@ export function createThumbnailCache(database: Database) {
       ]),
 
     /** Keeps nothing of a page that was purged while it was being drawn. */
-    save: ({ pageId, ruling }: RuledPage, inkVersion: number, image: string) =>
+    save: (thumbnails: readonly Thumbnail[]) =>
       database.run(
-        'REPLACE INTO thumbnails SELECT id, ?, ?, ? FROM records WHERE id = ? AND body NOT NULL',
-        [inkVersion, ruling, image, pageId]
+        `REPLACE INTO thumbnails
+         SELECT page.id, value ->> 'inkVersion', value ->> 'ruling', value ->> 'image'
+         FROM json_each(?) CROSS JOIN records AS page ON page.id = value ->> 'pageId'
+         WHERE body NOT NULL`,
+        [JSON.stringify(thumbnails)]
       ),
   };
 }

@@ -1,4 +1,5 @@
 import type { ChangeFeed } from '@/services/records/changes';
+import { batched } from './batched';
 
 const SHOWN_KINDS = ['note', 'page', 'stroke', 'tag'] as const;
 
@@ -7,19 +8,7 @@ const SHOWN_KINDS = ['note', 'page', 'stroke', 'tag'] as const;
  * that arrive during one share the next. `load` reports its own failures.
  */
 export function createLiveView(changes: ChangeFeed, load: () => Promise<void>) {
-  let last = Promise.resolve();
-  let isWaiting = false;
-
-  function reload() {
-    if (isWaiting) return last;
-    isWaiting = true;
-    last = last.then(() => {
-      isWaiting = false;
-      return load();
-    });
-    return last;
-  }
-
+  const reload = batched<void, void>(load);
   return {
     reload,
     /** Loads now and after each change, until the returned function is called. */

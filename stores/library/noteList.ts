@@ -8,7 +8,8 @@ import { createLiveView, type LiveView, type LoadStatus } from './liveView';
 /** Notes held on each side of those on screen. More are read once half of these are used up. */
 const SPARE_NOTES = 60;
 
-const TOP: Span = { first: 0, end: 0 };
+/** Enough for any window, until the grid has said what it needs. */
+const TOP: Span = { first: 0, end: 20 };
 
 interface NoteList extends LiveView {
   status: LoadStatus;

@@ -1,4 +1,4 @@
-import { applyChange } from '@/lib/notes/steps';
+import { applyChange, type Contents } from '@/lib/notes/steps';
 import type { EditorParts } from './state';
 
 /** Keeps the note, its page list and the ink of the pages near the view in step with the database. */
@@ -9,24 +9,15 @@ export function createLoading({ noteId, state, services, core, saves }: EditorPa
   const reads = new Map<string, object>();
   const fail = () => state.setState({ status: 'failed' });
 
-  async function loadNote() {
-    const [[note, pages], unsaved] = await readWithUnsaved(noteId, () =>
-      Promise.all([notebook.note(noteId), notebook.pages(noteId)])
-    );
-    const loaded = unsaved.reduce(applyChange, { note, pages, ink: {} });
-    state.setState({ status: 'ready', note: loaded.note, pages: loaded.pages });
+  function loadNote() {
+    const read = () => Promise.all([notebook.note(noteId), notebook.pages(noteId)]);
+    return readWithUnsaved(noteId, read, ([note, pages], unsaved) => {
+      const loaded = unsaved.reduce(applyChange, { note, pages, ink: {} });
+      state.setState({ status: 'ready', note: loaded.note, pages: loaded.pages });
+    });
   }
 
-  async function loadInk(pageId: string) {
-    const read = readWithUnsaved(noteId, () => notebook.strokes(pageId, core.createPace()));
-    reads.set(pageId, read);
-    const [stored, unsaved] = await read;
-    if (reads.get(pageId) !== read) return;
-    const loaded = unsaved.reduce(applyChange, {
-      note: null,
-      pages: [],
-      ink: { [pageId]: stored },
-    }).ink;
+  function showInk(pageId: string, loaded: Contents['ink']) {
     state.setState(({ ink, selection }) => {
       if (selection?.pageId !== pageId) return { ink: { ...ink, ...loaded } };
       const selected = new Set(selection.strokes.map(({ id }) => id));
@@ -35,6 +26,15 @@ export function createLoading({ noteId, state, services, core, saves }: EditorPa
         ink: { ...ink, ...loaded },
         selection: strokes?.length ? { pageId, strokes } : null,
       };
+    });
+  }
+
+  function loadInk(pageId: string) {
+    const read = () => notebook.strokes(pageId, core.createPace());
+    reads.set(pageId, read);
+    return readWithUnsaved(noteId, read, (strokes, unsaved) => {
+      const stored = { note: null, pages: [], ink: { [pageId]: strokes } };
+      if (reads.get(pageId) === read) showInk(pageId, unsaved.reduce(applyChange, stored).ink);
     });
   }
 

@@ -15,8 +15,12 @@ interface Saves {
   add(noteId: string, step: Step): void;
   /** Saves what is waiting. Resolves when all is saved or a save has failed. */
   flush(): Promise<void>;
-  /** Runs a read, and also returns the changes to the note that it may have missed. */
-  readWithUnsaved<Value>(noteId: string, read: () => Promise<Value>): Promise<[Value, Change[]]>;
+  /** Runs a read, and hands `take` its result with every change to the note that it may lack. */
+  readWithUnsaved<Value>(
+    noteId: string,
+    read: () => Promise<Value>,
+    take: (value: Value, unsaved: Change[]) => void
+  ): Promise<void>;
 }
 
 /** Edits on their way to the database, in order. It outlives the editor, so leaving loses nothing. */
@@ -60,11 +64,18 @@ export function createSaves({ records, device }: CoreServices) {
         running ??= Promise.resolve().then(saveAll);
         return running;
       },
-      async readWithUnsaved(noteId, read) {
+      async readWithUnsaved(noteId, read, take) {
         const unsaved = [...waiting];
         reads.add(unsaved);
-        const value = await read().finally(() => reads.delete(unsaved));
-        return [value, unsaved.flatMap((save) => (save.noteId === noteId ? save.step : []))];
+        try {
+          const value = await read();
+          take(
+            value,
+            unsaved.flatMap((save) => (save.noteId === noteId ? save.step : []))
+          );
+        } finally {
+          reads.delete(unsaved);
+        }
       },
     };
   });

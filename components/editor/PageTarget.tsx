@@ -34,7 +34,7 @@ export function PageTarget({ label, box, onPress, longPress, children }: Props) 
     onClick: () => onPress(),
     onAccessibilityTap: onPress,
     accessibilityActions: [
-      { name: 'activate' },
+      { name: 'activate', label },
       ...(longPress ? [{ name: 'longpress', label: longPress.label }] : []),
     ],
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>

@@ -73,7 +73,7 @@ export function WidthSlider() {
     <View style={styles.row}>
       <Slider
         key={tool}
-        aria-label={t('editor.width')}
+        accessibilityLabel={t('editor.width')}
         minimumValue={MIN_TOOL_WIDTH}
         maximumValue={MAX_TOOL_WIDTH}
         step={WIDTH_STEP}

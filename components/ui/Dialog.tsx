@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { t } from '@/locales';
 import { themedStyles } from '@/theme/recipes';
 import { radius, shadow, size, space } from '@/theme/tokens';
@@ -19,8 +19,15 @@ interface Props {
 /** A question, open while it is mounted. To ask from a sheet, mount it inside that sheet. */
 export function Dialog({ title, message, cancelLabel, onCancel, confirm, children }: Props) {
   const styles = useStyles();
+  // On iOS, a sheet that closes together with its dialog stays on the screen.
+  const [leaving, setLeaving] = useState(false);
   return (
-    <Overlay label={title} onClose={onCancel}>
+    <Overlay
+      label={title}
+      visible={!leaving}
+      onClose={onCancel}
+      onGone={leaving ? confirm?.onPress : undefined}
+    >
       <View style={styles.card}>
         <ScrollView style={styles.words} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="title">
@@ -35,7 +42,7 @@ export function Dialog({ title, message, cancelLabel, onCancel, confirm, childre
             <Button
               label={confirm.label}
               variant={confirm.destructive ? 'danger' : 'filled'}
-              onPress={confirm.onPress}
+              onPress={Platform.OS === 'ios' ? () => setLeaving(true) : confirm.onPress}
             />
           )}
         </View>

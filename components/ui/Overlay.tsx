@@ -20,8 +20,7 @@ export function NoticeHost({ notices, children }: { notices: ReactNode; children
   );
 }
 
-function NoticesWhenOnTop() {
-  const id = useId();
+function NoticesWhenOnTop({ id }: { id: string }) {
   const notices = useContext(Notices);
   useEffect(() => {
     useOpenOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -45,10 +44,13 @@ interface Props {
 /** What Sheet, Dialog and Menu share: a modal layer that a tap outside, Escape or Back closes. */
 export function Overlay({ label, onClose, bare, visible = true, onGone, children }: Props) {
   const { scrim } = useColors();
+  const id = useId();
+  const covered = useOpenOverlays(({ ids }) => ids.slice(0, -1).includes(id));
   const still = useReducedMotion() || bare;
   return (
     <Modal
       aria-label={label}
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -71,7 +73,7 @@ export function Overlay({ label, onClose, bare, visible = true, onGone, children
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>
-        <NoticesWhenOnTop />
+        <NoticesWhenOnTop id={id} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/theme/recipes';
@@ -55,7 +54,8 @@ export function RadioRow({
   onPress,
   ...props
 }: RowProps & { checked: boolean; onPress(): void }) {
-  const mark = checked && <Icon glyph={Check} tone="accent" />;
+  const styles = useStyles();
+  const mark = <View style={[styles.radio, checked && styles.radioOn]} />;
   return (
     <Row
       role="radio"
@@ -100,6 +100,14 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
   },
   words: { flex: 1 },
+  radio: {
+    width: size.icon,
+    height: size.icon,
+    borderRadius: radius.round,
+    borderWidth: size.hairline,
+    borderColor: colors.outline,
+  },
+  radioOn: { borderWidth: size.icon / 3, borderColor: colors.accent },
   track: {
     width: space.huge + space.xs,
     padding: space.xs,

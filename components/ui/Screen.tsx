@@ -45,7 +45,7 @@ export function Column({ children }: { children: ReactNode }) {
   const padding = { paddingHorizontal: margin, paddingBottom: bottom + space.huge };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
         <View style={styles.column}>{children}</View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AskAiButton } from '@/components/cleanup/AskAiButton';
+import { AskAi } from '@/components/cleanup/AskAi';
 import { InkCrop } from '@/components/ink/InkCrop';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
@@ -48,7 +48,7 @@ export function Correction({ subject, onClose }: { subject: CorrectionSubject; o
         />
       )}
       {reference && isOpenToAi(reference) && (
-        <AskAiButton reference={reference} onSettled={onClose} />
+        <AskAi label={t('cleanup.ask')} references={[reference]} onSettled={onClose} />
       )}
       <Button
         variant="filled"

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AskAiForAll } from '@/components/cleanup/AskAiForAll';
+import { AskAi } from '@/components/cleanup/AskAi';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -43,7 +43,7 @@ export function ReferenceList(actions: RowActions) {
           <Button label={t('app.retry')} onPress={retry} />
         </>
       )}
-      {unclear.length > 0 && <AskAiForAll references={unclear} />}
+      {unclear.length > 0 && <AskAi label={t('cleanup.askAll')} references={unclear} />}
     </View>
   );
   return (

@@ -85,8 +85,16 @@ export function placeChips(
     const isPlainlyOwn = (spot: Box) =>
       requests.every((other) => distance(spot, other.anchor) >= distance(spot, anchor));
     const covering = spotsOn(anchor, height);
+    const pastPensWay = {
+      x: Math.min(anchor.x + inPensWay.w + GAP, PAGE_WIDTH - height),
+      y: edge.y,
+      w: height,
+      h: height,
+    };
     const box =
-      usualSpots(anchor, height, height).find((spot) => isFree(spot) && isPlainlyOwn(spot)) ??
+      [pastPensWay, ...usualSpots(anchor, height, height)]
+        .sort((a, b) => distance(a, anchor) - distance(b, anchor))
+        .find((spot) => isFree(spot) && isPlainlyOwn(spot)) ??
       covering.find((spot) => isUntaken(spot) && isPlainlyOwn(spot)) ??
       covering[covering.length - 1];
     return { box, isIcon: true };

@@ -28,7 +28,7 @@ const OLIVE_TREE_CODES: CodeExceptions = {
 const REF_LY_CODES = `Ge Ex Le Nu Dt Jos Jdg Ru 1Sa 2Sa 1Ki 2Ki 1Ch 2Ch Ezr Ne Es Job Ps Pr Ec So
   Is Je La Eze Da Ho Joe Am Ob Jon Mic Na Hab Zep Hag Zec Mal
   Mt Mk Lk Jn Ac Ro 1Co 2Co Ga Eph Php Col 1Th 2Th 1Ti 2Ti Tit Phm
-  Heb Jas 1Pe 2Pe 1Jn 2Jn 3Jn Jud Re`.split(/\s+/);
+  Heb Jas 1Pe 2Pe 1Jn 2Jn 3Jn Jude Re`.split(/\s+/);
 
 const dotted = (passage: Passage) => formatNumbers(passage).replace(/:/g, '.');
 

@@ -10,8 +10,7 @@ import { openReferences } from '../../support/references';
 
 jest.mock('@/services/recognition/tabletNetwork', () => ({ createTabletNetwork: () => ({}) }));
 jest.mock('@/components/search/AlsoInNotes', () => ({ AlsoInNotes: () => null }));
-jest.mock('@/components/cleanup/AskAiButton', () => ({ AskAiButton: () => null }));
-jest.mock('@/components/cleanup/AskAiForAll', () => ({ AskAiForAll: () => null }));
+jest.mock('@/components/cleanup/AskAi', () => ({ AskAi: () => null }));
 
 const PATIENT = { timeout: 30_000 };
 

@@ -12,7 +12,7 @@ export function ExportCard() {
   const { backup, backupHistory, saves } = useStores();
   const { step, exportProblem, exportAll, cancel } = useStore(backup);
   const { lastExportAt } = useStore(backupHistory);
-  const unsaved = useStore(saves, ({ failing }) => failing);
+  const { failing: unsaved, flush } = useStore(saves);
   return (
     <Card title={t('backup.export.heading')} footnote={t('backup.export.footnote')}>
       <CardBody>
@@ -22,7 +22,7 @@ export function ExportCard() {
           variant="filled"
           glyph={Share}
           disabled={step !== null}
-          onPress={exportAll}
+          onPress={() => exportAll(flush())}
         />
         <Text variant="small" tone="muted">
           {lastExportAt === null

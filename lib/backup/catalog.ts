@@ -1,9 +1,9 @@
 import type { BackupList } from '@/contract/backup';
 import { bodySchemas } from '@/contract/bodies';
 import { idSchema, type SyncRecord } from '@/contract/record';
-import { tagNamed } from '../library/tags';
+import { tagIdOf } from '../library/tags';
 import { InvalidBackup, type Place } from './InvalidBackup';
-import { type Item, parseItem, recordOf, revFrom } from './items';
+import { type Item, recordOf, revFrom } from './items';
 import { strokeRecord } from './strokeRecord';
 
 /** A record from a backup, and the note that it is part of. */
@@ -66,12 +66,11 @@ export function createCatalog() {
   function noteAndTagEntries(): Entry[] {
     const ownIds = new Map<string, string>();
     const tags = [...items.tags.values()].map((item) => {
-      const { id, name } = tagNamed(item.name);
-      // Tidying may leave a name empty.
-      parseItem('tags', { ...item, name }, item.place.number);
+      const { name, color } = item;
+      const id = tagIdOf(name);
       ownIds.set(item.id, id);
       const envelope = { ...item, id, parentId: null, updatedAt: item.updatedAt ?? LONG_AGO };
-      return { record: recordOf('tag', envelope, { name, color: item.color }) };
+      return { record: recordOf('tag', envelope, { name, color }) };
     });
     const notes = [...items.notes.values()].map((item) => {
       const { id, title, ruling, createdAt } = item;

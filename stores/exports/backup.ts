@@ -25,7 +25,8 @@ interface Backup {
   step: Working | Review | null;
   exportProblem: Problem | null;
   importProblem: Problem | null;
-  exportAll(): Promise<void>;
+  /** Waits for `saved`, since the last strokes may still be on their way to the database. */
+  exportAll(saved: Promise<void>): Promise<void>;
   /** Picks a file, checks it, and waits at the review for an answer. */
   importFile(): Promise<void>;
   cancel(): void;
@@ -71,11 +72,13 @@ export function createBackup(
         set({ step: { name: 'review', fileName, summary, answer } })
       );
 
-    async function runExport(): Promise<Problem | null> {
+    async function runExport(saved: Promise<void>): Promise<Problem | null> {
+      const progress = begin('exporting');
+      await saved;
       const now = device.now();
       try {
         const name = t('backup.fileName', { day: dayOf(now) });
-        const { leftOut } = await service.saveBackup(name, begin('exporting'));
+        const { leftOut } = await service.saveBackup(name, progress);
         backupHistory.setState({ lastExportAt: now });
         if (leftOut > 0) return incompleteExport(leftOut);
       } catch {
@@ -103,8 +106,8 @@ export function createBackup(
       step: null,
       ...NO_PROBLEMS,
 
-      async exportAll() {
-        if (!get().step) set({ exportProblem: await runExport(), step: null });
+      async exportAll(saved) {
+        if (!get().step) set({ exportProblem: await runExport(saved), step: null });
       },
 
       async importFile() {

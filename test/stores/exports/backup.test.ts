@@ -34,6 +34,12 @@ async function open() {
 }
 
 describe('export', () => {
+  test('holds ink that was still being saved when it began', async () => {
+    const { core, made, state } = await open();
+    await state().exportAll(saveNote(core, { pages: [scribbles(2), scribbles(3)] }));
+    expect(JSON.parse(made.write.mock.calls.join('')).strokes).toHaveLength(5);
+  });
+
   test('delivers a dated file and remembers when, across a restart', async () => {
     const { core, files, made, state } = await open();
     await state().exportAll();

@@ -1,6 +1,7 @@
 import { distort } from './distortion';
 import { typeset } from './fonts';
 import { inventHand } from './hand';
+import { findHardDigits } from './hardDigits';
 import { join, type Writing } from './ink';
 import { fitRecorded, setLine, setPlace, spellWords } from './lettering';
 import { bookName, numbers, phrase } from './phrases';
@@ -16,6 +17,7 @@ export function createSampler(writers: Writer[]): () => Writing {
   const words = writers.flatMap((writer) => writer.words);
   const capitalised = words.filter(({ text }) => /^[A-Z][a-z]/.test(text));
   const lines = writers.flatMap((writer) => writer.lines);
+  const hardDigits = findHardDigits(writers);
 
   function recordedLine(): Writing {
     const line = pick(lines);
@@ -27,6 +29,17 @@ export function createSampler(writers: Writer[]): () => Writing {
   function composedLine() {
     const hand = inventHand(writers, withLetters());
     return setLine(spellWords(phrase(), hand), hand);
+  }
+
+  function hardNumbers() {
+    const usual = inventHand(writers, withLetters());
+    const glyph = (character: string) => {
+      const hard = hardDigits.get(character);
+      return hard && chance(0.75) ? pick(hard) : usual.glyph(character);
+    };
+    const hand = { ...usual, glyph };
+    const text = chance(0.5) ? `${bookName()} ${numbers()}` : several(1, 2, numbers).join('; ');
+    return setLine(spellWords(text, hand), hand);
   }
 
   /** Real cursive, which composing cannot imitate, beside a reference's numbers. */
@@ -55,13 +68,14 @@ export function createSampler(writers: Writer[]): () => Writing {
 
   return () => {
     const { text, ink } = oneOf(
-      [45, composedLine],
-      [24, () => pick(words)],
-      [9, recordedLine],
-      [14, recordedWords],
+      [36, composedLine],
+      [15, hardNumbers],
+      [22, () => pick(words)],
+      [8, recordedLine],
+      [12, recordedWords],
       [2, recordedNumber],
       [2, recordedDigits],
-      [4, () => typeset(phrase())]
+      [3, () => typeset(phrase())]
     );
     return { text, ink: distort(ink) };
   };

@@ -1,9 +1,9 @@
 // Writes training strips to standard output for as long as they are read: feed.ts INK_DIR SEED
 import { pipeline } from 'node:stream/promises';
 import { seedRandom } from './random';
+import { loadWriters } from './recorded/writers';
 import { createSampler } from './samples';
 import { packStrips } from './strips';
-import { loadWriters } from './writers';
 
 const [inkFolder, seed] = process.argv.slice(2);
 seedRandom(seed);

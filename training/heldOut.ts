@@ -4,13 +4,13 @@ import { join as joinPath } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { BOOKS, type Book } from '@/lib/scripture/books';
 import { chapterCount, verseCount } from '@/lib/scripture/canon';
+import { type Hand, inventHand } from './composed/hand';
+import { fitRecorded, setLine, setPlace, spellWords } from './composed/lettering';
+import { lookalike, prose } from './composed/phrases';
 import { distort } from './distortion';
-import { type Hand, inventHand } from './hand';
 import { boundsOf, type Ink, join, type Writing } from './ink';
-import { fitRecorded, setLine, setPlace, spellWords } from './lettering';
-import { lookalike, prose } from './phrases';
 import { between, chance, integer, oneOf, pick, seedRandom, several } from './random';
-import { letterCount, loadWriters, writerPicker } from './writers';
+import { letterCount, loadWriters, writerPicker } from './recorded/writers';
 
 interface Case extends Writing {
   refs: string[];

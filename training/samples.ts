@@ -1,12 +1,12 @@
+import { typeset } from './composed/fonts';
+import { inventHand } from './composed/hand';
+import { fitRecorded, setLine, setPlace, spellWords } from './composed/lettering';
+import { bookName, numbers, phrase } from './composed/phrases';
 import { distort } from './distortion';
-import { typeset } from './fonts';
-import { inventHand } from './hand';
-import { findHardDigits } from './hardDigits';
 import { join, type Writing } from './ink';
-import { fitRecorded, setLine, setPlace, spellWords } from './lettering';
-import { bookName, numbers, phrase } from './phrases';
 import { chance, integer, oneOf, pick, several } from './random';
-import { letterCount, type Writer, writerPicker } from './writers';
+import { findHardDigits } from './recorded/hardDigits';
+import { letterCount, type Writer, writerPicker } from './recorded/writers';
 
 /** Returns an endless source of labelled lines, about half recorded and half composed. */
 export function createSampler(writers: Writer[]): () => Writing {

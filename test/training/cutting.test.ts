@@ -1,6 +1,6 @@
 import { handwrite } from '@/test/support/handwriting';
-import { cutInto, unwrap } from '@/training/cutting';
 import { boundsOf } from '@/training/ink';
+import { cutInto, unwrap } from '@/training/recorded/cutting';
 
 const recorded = (text: string) =>
   unwrap(handwrite(text).map((stroke) => stroke.map(([x, y]) => ({ x, y }))));

@@ -1,8 +1,8 @@
 import { ALPHABET } from '@/lib/recognition/alphabet';
 import { VALUES_PER_STEP } from '@/lib/recognition/featuresShape';
+import { typeset } from '@/training/composed/fonts';
+import { phrase } from '@/training/composed/phrases';
 import { distort } from '@/training/distortion';
-import { typeset } from '@/training/fonts';
-import { phrase } from '@/training/phrases';
 import { seedRandom } from '@/training/random';
 import { packStrips, SHAPE } from '@/training/strips';
 

@@ -1,7 +1,7 @@
 import { CLASS_OF } from '@/lib/recognition/alphabet';
+import { boundsOf, type Ink, join, standardise, thin, type Writing } from '../ink';
+import { pick } from '../random';
 import { cutInto, unwrap } from './cutting';
-import { boundsOf, type Ink, join, standardise, thin, type Writing } from './ink';
-import { pick } from './random';
 import { readRecordings, type Split } from './recordings';
 
 /** All that one person wrote. Everything but the glyphs is standardised. */

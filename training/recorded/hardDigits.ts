@@ -1,4 +1,4 @@
-import { boundsOf, distance, type Ink, pathLength } from './ink';
+import { boundsOf, distance, type Ink, pathLength } from '../ink';
 import type { Writer } from './writers';
 
 const OUTLINE_POINTS = 14;

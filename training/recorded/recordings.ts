@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import type { Writing } from './ink';
-import { fractionOf } from './random';
+import type { Writing } from '../ink';
+import { fractionOf } from '../random';
 
 /** The network never sees the held-out writers, so their ink can calibrate and score it. */
 export type Split = 'training' | 'heldOut';

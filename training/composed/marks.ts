@@ -1,6 +1,6 @@
+import { boundsOf, type Ink, mapInk, type Stroke, shift } from '../ink';
+import { between, chance, integer, noise, oneOf } from '../random';
 import type { Hand } from './hand';
-import { boundsOf, type Ink, mapInk, type Stroke, shift } from './ink';
-import { between, chance, integer, noise, oneOf } from './random';
 
 type Range = [low: number, high: number];
 

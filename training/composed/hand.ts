@@ -1,6 +1,6 @@
-import type { Ink } from './ink';
-import { between, chance, oneOf, pick } from './random';
-import type { Writer } from './writers';
+import type { Ink } from '../ink';
+import { between, chance, oneOf, pick } from '../random';
+import type { Writer } from '../recorded/writers';
 
 /** How one composed line is written. Lengths are in capitals, from the baseline. */
 export interface Hand {

@@ -1,7 +1,7 @@
 import { getFontData } from 'hersheytext';
 import { ALPHABET } from '@/lib/recognition/alphabet';
-import { boundsOf, type Ink, mapInk, type Stroke, shift, type Writing } from './ink';
-import { between, chance, pick } from './random';
+import { boundsOf, type Ink, mapInk, type Stroke, shift, type Writing } from '../ink';
+import { between, chance, pick } from '../random';
 
 /** In capitals. */
 const LARGEST_DOT = 0.13;

@@ -1,4 +1,4 @@
-import { arrange, boundsOf, type Ink, pathLength, standardise, type Writing } from './ink';
+import { arrange, boundsOf, type Ink, pathLength, standardise, type Writing } from '../ink';
 
 /** A cut is trusted when the narrowest gap taken is this much wider than the widest one left. */
 const CLEAR_RATIO = 1.15;

@@ -1,8 +1,8 @@
-import { reshape } from './distortion';
+import { reshape } from '../distortion';
+import { arrange, boundsOf, distance, type Ink, mapInk, type Stroke, type Writing } from '../ink';
+import { between, chance, factor, noise } from '../random';
 import type { Hand } from './hand';
-import { arrange, boundsOf, distance, type Ink, mapInk, type Stroke, type Writing } from './ink';
 import { setMark } from './marks';
-import { between, chance, factor, noise } from './random';
 
 /** A character is never made wider than this many times its proper height. */
 const WIDEST_CHARACTER = 2.4;

@@ -11,8 +11,8 @@ import { radius, size, space } from '@/theme/tokens';
 
 const GAP = space.xs;
 
-/** How much of the accent colour each shade takes. */
-const STRENGTHS = [0, 0.16, 0.4, 1];
+/** How much of the accent colour each shade lays over the tint. */
+const STRENGTHS = [0, 0.1, 0.36, 1];
 
 interface Props {
   book: BookCode;
@@ -54,9 +54,9 @@ export function ChapterMap({ book, counts, chosen, width, onChoose }: Props) {
         onPress={() => onChoose(isChosen ? undefined : chapter)}
         style={[square, isChosen && styles.ring]}
       >
-        <View
-          style={[StyleSheet.absoluteFill, styles.shade, isChosen && styles.inRing, { opacity }]}
-        />
+        <View style={[StyleSheet.absoluteFill, styles.ground, isChosen && styles.inRing]}>
+          <View style={[styles.shade, { opacity }]} />
+        </View>
         <Text variant="smallStrong" tone={opacity === 1 ? 'onAccent' : 'text'}>
           {chapter}
         </Text>
@@ -77,7 +77,8 @@ const useStyles = themedStyles((colors) => ({
   map: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
   blank: { borderWidth: size.hairline, borderColor: colors.hairline },
-  shade: { borderRadius: radius.control, backgroundColor: colors.accent },
+  ground: { borderRadius: radius.control, backgroundColor: colors.tint, overflow: 'hidden' },
+  shade: { flex: 1, backgroundColor: colors.accent },
   ring: { borderWidth: RING, borderColor: colors.accent },
   inRing: { margin: RING, borderRadius: radius.control - 2 * RING },
 }));

@@ -11,7 +11,7 @@ import { size, space } from '@/theme/tokens';
 import { InkResult } from './InkResult';
 import { NoteResult } from './NoteResult';
 
-const NARROWEST_RESULT = 320;
+const NARROWEST_RESULT = 340;
 const MOST_COLUMNS = 3;
 const GAP = space.xl;
 

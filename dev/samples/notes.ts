@@ -165,7 +165,7 @@ We have *access* to grace, like a key.
 Loved at our worst: Rom 5:8
 So loved: John 3:16
 
-> Looks ahead to Romans 8:1
+> Looks ahead to Romans 8
 
 Abraham simply trusted, Genesis 15:6`,
     ],
@@ -238,7 +238,7 @@ Every line says *our*, never my.
 > Come boldly: Hebrews 4:16
 
 When we have no words
-   Romans 8:26
+   Romans 8:26-28
 
 {Next week: bring one honest psalm}`,
     ],

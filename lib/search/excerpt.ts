@@ -1,6 +1,5 @@
 import type { Box } from '@/contract/bodies';
 import { joinBoxes } from '@/lib/ink/box';
-import { PAGE_WIDTH } from '@/lib/ink/page';
 
 /** Words further apart than this many of their heights are not one phrase. */
 const PHRASE_GAP = 8;
@@ -29,16 +28,19 @@ export function bestPhrase(placesOfWords: readonly Box[][]): Box {
 }
 
 /** Points on screen to a page unit, at which ordinary handwriting is easy to read. */
-const SCALE = 0.6;
+const SCALE = 0.55;
 /** Few people write closer than this to a page's edge. */
 const MARGIN = 48;
+/** The share of a strip's spare width that goes to the words before the mark. */
+const LEAD = 0.75;
 
-/** The part of a page to show around `mark` in a strip of some size, from its line's start if it fits. */
+/** The part of a page to show around `mark` in a strip, from its line's start if that fits. */
 export function excerptAround(mark: Box, width: number, height: number): Box {
   const scale = Math.min(SCALE, width / (mark.w + MARGIN), height / (mark.h + MARGIN));
   const w = width / scale;
   const h = height / scale;
-  const centred = Math.min(mark.x + (mark.w - w) / 2, PAGE_WIDTH - w);
-  const x = mark.x + mark.w <= w ? Math.min(mark.x, MARGIN) : centred;
+  const lineStart = Math.min(MARGIN, mark.x - MARGIN / 2);
+  const x =
+    mark.x + mark.w + MARGIN / 2 <= lineStart + w ? lineStart : mark.x - LEAD * (w - mark.w);
   return { x, y: mark.y + (mark.h - h) / 2, w, h };
 }

@@ -7,22 +7,25 @@ export const RUNNER_UP = 2;
 const DOUBTS = [SURE, UNSURE, RUNNER_UP] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
-/** The lengths of a typed word from which a reading may be one, two and three letters off. */
-const SLIP_FROM: Record<Doubt, number[]> = {
-  [SURE]: [5, 8, 11],
-  [UNSURE]: [4, 7, 9],
-  [RUNNER_UP]: [5, 8, 11],
-};
+/** A reading may have one slip for every so many letters typed. Fitted on held-out writers. */
+const LETTERS_PER_SLIP = { [SURE]: 6, [UNSURE]: 3.3, [RUNNER_UP]: 4 };
+const MAX_SLIPS = 4;
 
+/** None in a number, since a slip makes it another number. */
 const slipsAllowed = (typed: string, doubt: Doubt) =>
-  /\d/.test(typed) ? 0 : SLIP_FROM[doubt].filter((length) => typed.length >= length).length;
+  /\d/.test(typed) ? 0 : Math.min(MAX_SLIPS, Math.floor(typed.length / LETTERS_PER_SLIP[doubt]));
 
 export const mostSlips = (typed: string) => slipsAllowed(typed, UNSURE);
 
-/** The doubts under which ink that was read as `term` may say `typed`. */
-export function excuses(typed: string, term: string): Doubt[] {
-  const slips = distance(typed, term);
-  return DOUBTS.filter((doubt) => slips <= slipsAllowed(typed, doubt));
+/** Each of the terms that `typed` may have been read as, with each doubt under which it may. */
+export function misreadings(typed: string, terms: readonly string[]): [string, Doubt][] {
+  const allowed = DOUBTS.map((doubt) => slipsAllowed(typed, doubt));
+  const found: [string, Doubt][] = [];
+  for (const term of terms) {
+    const slips = distance(typed, term);
+    for (const doubt of DOUBTS) if (slips <= allowed[doubt]) found.push([term, doubt]);
+  }
+  return found;
 }
 
 /** A bit for each character in a term. One slip sets at most one bit, and clears at most one. */

@@ -1,34 +1,31 @@
 import { ALL_NOTES } from '@/lib/library/tags';
 import { bestPhrase } from '@/lib/search/excerpt';
 import type { Database } from '../database/Database';
-import { allOf, anyOf, type Condition } from './conditions';
+import { allOf, type Condition } from './conditions';
 import { type Found, firstOf, type InkHit, NOTHING, withTitles } from './hits';
-import { closeTo, onPage, startsWith } from './wordMatch';
+import { exactly, onPage, roughly, type WordMatch } from './wordMatch';
 
 /** A word written this often is met sooner by leafing through the notes than by listing its pages. */
 const COMMON = 200;
 
 type PageRow = Omit<InkHit, 'key' | 'box' | 'isGuess'> & { places: string };
 
-/** For each typed word, the ways in which ink may match it. */
-type Wanted = Condition[][];
-
 /** One query for each way, since SQLite would not use its indexes for an OR of them. */
-const rowsMatching = (ways: Condition[], columns: string, where = 'true') =>
+const rowsMatching = (ways: WordMatch, columns: string, where = 'true') =>
   ways
     .map(({ sql }) => `SELECT ${columns} FROM ink_words WHERE ${where} AND ${sql}`)
     .join(' UNION ALL ');
 
-const paramsOf = (wanted: Wanted) => wanted.flat().flatMap(({ params }) => params);
+const paramsOf = (wanted: WordMatch[]) => wanted.flat().flatMap(({ params }) => params);
 
-const placesOnPage = (ways: Condition[]) => `json((
+const placesOnPage = (ways: WordMatch) => `json((
   SELECT json_group_array(json_object('x', x, 'y', y, 'w', w, 'h', h) ORDER BY y)
   FROM (${rowsMatching(ways, 'x, y, w, h', 'page = found.page')})))`;
 
 export function createHandwritingSearch(database: Database) {
   /** Narrows the search to the pages of its rarest word, unless all its words are common. */
-  async function shortlist(wanted: Wanted): Promise<Condition[]> {
-    const count = (ways: Condition[]) =>
+  async function shortlist(wanted: WordMatch[]): Promise<Condition[]> {
+    const count = (ways: WordMatch) =>
       `SELECT count(*) AS count FROM (${rowsMatching(ways, '1')} LIMIT ${COMMON})`;
     const rows = await database.all<{ count: number }>(
       wanted.map(count).join(' UNION ALL '),
@@ -42,11 +39,11 @@ export function createHandwritingSearch(database: Database) {
   }
 
   /** A page whose ink has changed is left out until it is read again, so erased words never show. */
-  async function pagesWith(wanted: Wanted, limit: number): Promise<PageRow[]> {
+  async function pagesWith(wanted: WordMatch[], limit: number): Promise<PageRow[]> {
     const listed = await shortlist(wanted);
     const tables =
       listed.length > 0 ? ['word_pages', 'note_activity'] : ['note_activity', 'word_pages'];
-    const where = allOf([...listed, ...wanted.map((ways) => anyOf(ways.map(onPage)))]);
+    const where = allOf([...listed, ...wanted.map(onPage)]);
     const pages = `
       SELECT page, pageId, word_pages.noteId, changedAt
       FROM ${tables.join(' CROSS JOIN ')} USING (noteId)
@@ -70,15 +67,12 @@ export function createHandwritingSearch(database: Database) {
     /** Pages that hold every term, newest first, and then those that may if the recogniser slipped. */
     async find(terms: readonly string[], limit: number): Promise<Found<InkHit>> {
       if (terms.length === 0) return NOTHING;
-      const exactly = terms.map((term) => [startsWith(term)]);
-      const sure = hitsOf(await pagesWith(exactly, limit + 1), false);
+      const sure = hitsOf(await pagesWith(terms.map(exactly), limit + 1), false);
       if (sure.length > limit) return firstOf(sure, limit);
 
-      const roughly = await Promise.all(
-        terms.map(async (term) => [startsWith(term), await closeTo(database, term)])
-      );
+      const wanted = await Promise.all(terms.map((term) => roughly(database, term)));
       const shown = new Set(sure.map(({ pageId }) => pageId));
-      const others = (await pagesWith(roughly, limit + 1)).filter((row) => !shown.has(row.pageId));
+      const others = (await pagesWith(wanted, limit + 1)).filter((row) => !shown.has(row.pageId));
       return firstOf([...sure, ...hitsOf(others, true)], limit);
     },
   };

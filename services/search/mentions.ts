@@ -6,7 +6,7 @@ import { type ChapterSpan, countByChapter } from '@/lib/search/citations';
 import type { Database } from '../database/Database';
 import { allOf, anyOf, type Condition } from './conditions';
 import { type Found, firstOf, type Mention, NOTHING, withTitles } from './hits';
-import { closeTo, onPage, startsWith } from './wordMatch';
+import { onPage, roughly } from './wordMatch';
 
 export interface CitedBook {
   book: BookCode;
@@ -39,7 +39,7 @@ export function createMentions(database: Database) {
   }
 
   async function beside(term: string): Promise<Condition> {
-    const { sql, params } = anyOf([startsWith(term), await closeTo(database, term)].map(onPage));
+    const { sql, params } = onPage(await roughly(database, term));
     return {
       sql: `EXISTS (SELECT 1 FROM word_pages JOIN page_activity USING (pageId, inkVersion)
         WHERE pageId = mentions.pageId AND ${sql})`,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { distance } from 'fastest-levenshtein';
 import { chaptersToMap, readPlace, shadeOf } from '@/lib/search/citations';
 import { excerptAround } from '@/lib/search/excerpt';
+import { inkWordsOf } from '@/lib/search/inkWords';
 import { lettersOf } from '@/lib/search/slips';
 
 test.each([
@@ -52,4 +53,20 @@ test('comparing letters never rules out a term that is close enough', () => {
     );
   });
   fc.assert(holds, { seed: 1 });
+});
+
+test('words that nearly touch are also filed as one', () => {
+  const word = (text, x) => ({
+    text,
+    alternatives: [],
+    confidence: 1,
+    box: { x, y: 0, w: 90, h: 30 },
+  });
+  const words = [word('For', 0), word('giveness,', 100), word('-', 220), word('free', 340)];
+  expect(inkWordsOf({ words }).map(({ term }) => term)).toEqual([
+    'for',
+    'giveness',
+    'free',
+    'forgiveness',
+  ]);
 });

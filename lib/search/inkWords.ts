@@ -1,10 +1,9 @@
 import type { Box } from '@/contract/bodies';
 import { joinBoxes } from '@/lib/ink/box';
 import type { LineReading, WordReading } from '@/lib/recognition/reading';
-import { type Doubt, RUNNER_UP, SURE, UNSURE } from './slips';
+import { type Doubt, LONG_SHOT, RUNNER_UP, SURE, SURE_FROM, UNSURE } from './slips';
 import { plainText, runsOf } from './text';
 
-const SURE_FROM = 0.7;
 /** As a share of the writing's height. */
 const NARROW_GAP = 0.5;
 
@@ -18,12 +17,14 @@ export interface InkWord {
 /** So that a stray mark, as in "gr.ace", does not hide a word. */
 const runTogether = (text: string) => runsOf(plainText(text)).join('');
 
+const doubtsAt = (confidence: number): { best: Doubt; others: Doubt } =>
+  confidence >= SURE_FROM ? { best: SURE, others: LONG_SHOT } : { best: UNSURE, others: RUNNER_UP };
+
 function readingsOf({ text, alternatives, confidence, box }: WordReading): InkWord[] {
+  const { best, others } = doubtsAt(confidence);
   const doubts = new Map<string, Doubt>();
-  for (const other of [text, ...alternatives]) doubts.set(runTogether(other), RUNNER_UP);
-  for (const term of runsOf(plainText(text))) {
-    doubts.set(term, confidence >= SURE_FROM ? SURE : UNSURE);
-  }
+  for (const other of [text, ...alternatives]) doubts.set(runTogether(other), others);
+  for (const term of runsOf(plainText(text))) doubts.set(term, best);
   return [...doubts].map(([term, doubt]) => ({ term, doubt, box }));
 }
 
@@ -31,7 +32,8 @@ function readingsOf({ text, alternatives, confidence, box }: WordReading): InkWo
 function asOneWord(first: WordReading, second: WordReading): InkWord[] {
   const box = joinBoxes(first.box, second.box);
   if (box.w - first.box.w - second.box.w >= NARROW_GAP * box.h) return [];
-  return [{ term: runTogether(first.text + second.text), doubt: RUNNER_UP, box }];
+  const doubt = doubtsAt(Math.min(first.confidence, second.confidence)).others;
+  return [{ term: runTogether(first.text + second.text), doubt, box }];
 }
 
 /** Everything under which a line can be found. */

@@ -1,14 +1,17 @@
 import { distance } from 'fastest-levenshtein';
 
-/** The recogniser's best reading of a word is sure or unsure, and its others are runners-up. */
+/** Best readings of words that the recogniser is sure or unsure of, then its other readings of each. */
 export const SURE = 0;
 export const UNSURE = 1;
-export const RUNNER_UP = 2;
-const DOUBTS = [SURE, UNSURE, RUNNER_UP] as const;
+export const LONG_SHOT = 2;
+export const RUNNER_UP = 3;
+const DOUBTS = [SURE, UNSURE, LONG_SHOT, RUNNER_UP] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
-/** A reading may have one slip for every so many letters typed. Fitted on held-out writers. */
-const LETTERS_PER_SLIP = { [SURE]: 6, [UNSURE]: 3.3, [RUNNER_UP]: 4 };
+/** This and the next were fitted together, on held-out writers. */
+export const SURE_FROM = 0.8;
+/** A reading may have one slip for every so many letters typed. */
+const LETTERS_PER_SLIP = { [SURE]: 7, [LONG_SHOT]: 7, [UNSURE]: 3.3, [RUNNER_UP]: 3.3 };
 const MAX_SLIPS = 4;
 
 /** None in a number, since a slip makes it another number. */

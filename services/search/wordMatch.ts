@@ -1,4 +1,4 @@
-import { lettersOf, misreadings, mostSlips, RUNNER_UP } from '@/lib/search/slips';
+import { lettersOf, misreadings, mostSlips, UNSURE } from '@/lib/search/slips';
 import type { Sql } from '../database/Database';
 import { anyOf, type Condition } from './conditions';
 
@@ -7,7 +7,7 @@ const LAST_CHARACTER = '\u{10FFFF}';
 
 /** Rows of `ink_words` whose best reading starts with `typed`. */
 const startsWith = (typed: string): Condition => ({
-  sql: `term BETWEEN ? AND ? AND doubt < ${RUNNER_UP}`,
+  sql: `term BETWEEN ? AND ? AND doubt <= ${UNSURE}`,
   params: [typed, typed + LAST_CHARACTER],
 });
 

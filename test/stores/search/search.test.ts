@@ -91,7 +91,7 @@ test('the mark goes where the words stand together', async () => {
 test('slips are forgiven, after the exact hits, but not in short words or numbers', async () => {
   const { write, find } = await openDated();
   await write('Exact', 'righteousness');
-  await write('Slipped', 'rightcousnoss cove.nant son 20261');
+  await write('Slipped', 'rightcousness cove.nant son 20261');
 
   expect(await find('righteousness')).toEqual({ handwriting: ['Exact', 'Slipped?'] });
   expect(await find('covenant')).toEqual({ handwriting: ['Slipped?'] });
@@ -100,17 +100,22 @@ test('slips are forgiven, after the exact hits, but not in short words or number
   expect(await find('sin')).toEqual({});
 });
 
-test("a word is found under the recogniser's other readings of it", async () => {
+test.each([
+  ['joy', { text: 'jog', confidence: 0.9, alternatives: ['Joy'] }, ['Note?']],
+  ['grace', { text: 'grave', confidence: 0.5 }, ['Note?']],
+  ['grace', { text: 'grave', confidence: 0.99 }, undefined],
+  ['righteousness', { text: 'nghteousnes', confidence: 0.5 }, ['Note?']],
+])('a search for %s in ink read as %j finds %j', async (typed, reading, found) => {
   const fixed = fixedTextRecognizer();
   const { write, find } = await openDated({
     ...fixed,
     async readPage(...page) {
       const [line] = await fixed.readPage(...page);
-      return [{ ...line, words: [{ ...line.words[0], confidence: 0.6, alternatives: ['Joy'] }] }];
+      return [{ ...line, words: [{ ...line.words[0], ...reading }] }];
     },
   });
-  await write('Fruit', 'jog');
-  expect(await find('joy')).toEqual({ handwriting: ['Fruit?'] });
+  await write('Note', 'scrawl');
+  expect((await find(typed)).handwriting).toEqual(found);
 });
 
 test('a common word and a rare one page through their hits in the same order', async () => {

@@ -17,6 +17,13 @@ export interface LiveQuery<Question, Answer> extends LiveView {
   ask(question: Question): Promise<void>;
 }
 
+/** The editor's changes count once they are read, so an open drawer asks nothing at each stroke. */
+const exceptFromEditor = (changes: ChangeFeed): ChangeFeed => ({
+  ...changes,
+  subscribe: (listener) =>
+    changes.subscribe((change) => change.origin !== 'editor' && listener(change)),
+});
+
 /** A question about the notes, whose answer keeps up with edits and with what has been read. */
 export function createLiveQuery<Question, Answer>(
   { changes, backgroundReading }: Sources,
@@ -24,7 +31,7 @@ export function createLiveQuery<Question, Answer>(
   answerTo: (question: Question) => Promise<Answer>
 ) {
   return createStore<LiveQuery<Question, Answer>>()((set, get) => {
-    const { reload, follow } = createLiveView(changes, () =>
+    const { reload, follow } = createLiveView(exceptFromEditor(changes), () =>
       answerTo(get().question).then(
         (answer) => set({ status: 'ready', answer }),
         () => set({ status: 'failed' })

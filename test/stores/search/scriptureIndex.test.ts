@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { comparePassages, formatPassage, passagesOverlap } from '@/lib/scripture/passage';
 import { partOfBook } from '@/lib/search/citations';
 import { anyPassage, passage } from '../../lib/scripture/passages';
+import { fixedText } from '../../support/fixedText';
+import { saveStrokes } from '../../support/references';
 import { answerOf, hitName } from '../../support/search';
 import { openDated } from './openDated';
 
@@ -67,4 +69,18 @@ test('"also in" counts each other note once', async () => {
   expect(await answerOf(query)).toMatchObject({ notes: 2, items: [] });
   const { items } = await answerOf(query, 5);
   expect(items.map(hitName)).toEqual(['Chapter: Romans 8', 'Twice: Romans 8:28']);
+});
+
+test('"also in" asks the database nothing while the pen writes', async () => {
+  const { write, stores, services } = await openDated();
+  const { noteId, pageIds } = await write('Open', 'Rom 8:28');
+  const query = stores.openAlsoIn(passage('ROM', 8, 28), noteId);
+  const stop = query.getState().follow();
+  await answerOf(query);
+
+  const asked = jest.spyOn(services.search.mentions, 'elsewhere');
+  await saveStrokes(services, pageIds[0], fixedText('amen', { row: 1 }));
+  await services.device.nextTurn();
+  stop();
+  expect(asked).not.toHaveBeenCalled();
 });

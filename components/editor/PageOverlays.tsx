@@ -112,7 +112,8 @@ function AddPage({ scale }: { scale: number }) {
 
 const useStyles = themedStyles((colors) => ({
   page: {
-    ...shadow,
+    // The rim rounds the paper's corners, for less than a rounded clip would cost each frame.
+    boxShadow: `${shadow.boxShadow}, 0 0 0 2px ${colors.desk}`,
     position: 'absolute',
     left: 0,
     top: 0,

@@ -1,5 +1,12 @@
 import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
-import { type CSSProperties, type PointerEvent, useEffect, useRef } from 'react';
+import {
+  type CSSProperties,
+  type PointerEvent,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { NEUTRAL_PRESSURE } from '@/lib/ink/points';
 import type { Contact } from '@/lib/stage/contacts';
@@ -15,6 +22,16 @@ const WHEEL_ZOOM = 0.005;
 function Surface({ frame, onContacts, onWheel, children }: SurfaceProps) {
   const glass = useRef<HTMLDivElement>(null);
   const view = useRef<SkiaPictureView & { setPicture(picture: SkPicture): void }>(null);
+
+  const webGl = useCallback(
+    // Skia's own smoothing is finer and cheaper than the multisampling that it would ask for.
+    () =>
+      glass.current
+        ?.querySelector('canvas')
+        ?.getContext('webgl2', { antialias: false, stencil: true }),
+    []
+  );
+  useLayoutEffect(() => void webGl(), [webGl]);
 
   // Skia's Canvas never frees the pictures it records in a browser, nor the page images they hold.
   useEffect(() => {
@@ -83,7 +100,7 @@ function Surface({ frame, onContacts, onWheel, children }: SurfaceProps) {
 
   // Skia labels its sRGB pixels as Display P3, which would shift every colour.
   const keepColorsTrue = () => {
-    const context = glass.current?.querySelector('canvas')?.getContext('webgl2');
+    const context = webGl();
     if (!context) return;
     context.drawingBufferColorSpace = 'srgb';
     view.current?.redraw();

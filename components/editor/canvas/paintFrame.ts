@@ -18,7 +18,6 @@ import { SELECTION_MARGIN } from '@/lib/stage/gesture';
 import { liveOutline } from '@/lib/stage/inking';
 import type { Gesture, Stage, WetInk } from '@/lib/stage/state';
 import { paper } from '@/theme/paper';
-import { radius } from '@/theme/tokens';
 import { record } from './record';
 
 /** Ink that is not changing, recorded off the UI thread in page units. */
@@ -90,12 +89,7 @@ function paintPage(canvas: SkCanvas, stage: Stage, pictures: Pictures, pageId: s
   'worklet';
   const { selection, gesture, kit } = stage;
   const scale = scaleOf(stage.camera);
-  const corner = radius.paper / scale;
-  canvas.clipRRect(
-    { rect: { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT }, rx: corner, ry: corner },
-    ClipOp.Intersect,
-    true
-  );
+  canvas.clipRect({ x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT }, ClipOp.Intersect, false);
   canvas.drawColor(Skia.Color(paper.sheet));
   const dry = pictures.pages[pageId];
   if (dry) canvas.drawPicture(dry);

@@ -20,6 +20,12 @@ const zones = [
   { target: [...LAYERS, ...LEAVES, ...PROGRAMS, 'index.ts', 'index.web.ts'], from: TOOLING },
 ];
 
+/** These pass the type check and run in a browser, but a tablet cannot be relied on to have them. */
+const notOnTablets = (rule) => ({ ...rule, message: 'Tablets may lack it.' });
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'location', 'window'];
+const MISSING_INTL = ['ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'];
+const MISSING_METHODS = ['throwIfAborted', 'toSorted'];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/public', '**/.expo', 'ios', 'android', 'playwright-report'] },
   expo,
@@ -60,6 +66,18 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: [`{${[...LAYERS, ...LEAVES]}}/**/*.{ts,tsx}`],
+    ignores: ['**/*[bB]rowser*', '**/node[A-Z]*'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => notOnTablets({ name }))],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_INTL.map((property) => notOnTablets({ object: 'Intl', property })),
+        ...MISSING_METHODS.map((property) => notOnTablets({ property })),
       ],
     },
   },

@@ -5,7 +5,7 @@ import { inkColors, paper } from '@/theme/paper';
 import { exportBackup, importBackup } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { button, newNote, sheetOfPaper } from './support/hand';
-import { colorAt, expectColor, setDiskFull } from './support/paper';
+import { colorAt, expectColor, setDiskFull, untilSaved } from './support/paper';
 
 const LINE = path(100, 310, 200, 310, 300, 310);
 const ON_LINE = [200, 310];
@@ -91,7 +91,7 @@ test('ink added to a long note outlives leaving at once, and a reload', async ({
   await button(page, 'Back').click();
   await button(page, /^Long/).click();
   await hand.draw([path(600, 310)]);
-  await page.waitForTimeout(1000);
+  await untilSaved(page);
   await page.reload();
   for (const place of [ON_LINE, ON_LOWER_LINE, [600, 310]])
     await expectColor(page, place, inkColors.black);

@@ -3,7 +3,7 @@ import { createDice } from '@/test/sync/simulation/dice';
 import { downloadBackup, importBackup, openBackup } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { button, newNote, sheetOfPaper } from './support/hand';
-import { setDiskFull } from './support/paper';
+import { setDiskFull, untilSaved } from './support/paper';
 
 const ACTIONS = Number(process.env.STRESS_ACTIONS ?? 100);
 const CELL = 40;
@@ -57,12 +57,8 @@ test('after random use, the screen, the database and a backup show the same ink'
   }
 
   async function recover() {
-    await Promise.all([
-      setDiskFull(page, false),
-      context.setOffline(false),
-      page.waitForTimeout(1500),
-    ]);
-    await expect(page.getByText('not saved yet')).toBeHidden();
+    await Promise.all([setDiskFull(page, false), context.setOffline(false)]);
+    await untilSaved(page);
   }
 
   const actions = {
@@ -104,9 +100,13 @@ test('after random use, the screen, the database and a backup show the same ink'
       .waitFor();
     await actions[weighted(weights)]();
   }
-  await inkOnFirstPage(page);
   await recover();
-  const shown = await inkOnFirstPage(page);
+  let shown = [];
+  await expect(async () => {
+    const before = shown;
+    shown = await inkOnFirstPage(page);
+    expect(shown).toEqual(before);
+  }).toPass({ intervals: [1500] });
   expect(Math.max(...shown) - Math.min(...shown)).toBeGreaterThan(3 * PIXELS_OF_ROUNDING);
 
   await page.reload();

@@ -30,3 +30,7 @@ export function setDiskFull(page: Page, full: boolean) {
   };
   return Promise.all(page.workers().map((worker) => worker.evaluate(patch, full)));
 }
+
+/** The app objects to being closed for as long as an edit is unsaved. */
+export const untilSaved = (page: Page) =>
+  page.waitForFunction(() => dispatchEvent(new Event('beforeunload', { cancelable: true })));

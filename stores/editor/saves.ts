@@ -47,7 +47,6 @@ export function createSaves({ records, device }: CoreServices) {
         letClose = undefined;
       } catch {
         retry = setTimeout(get().flush, RETRY_MS);
-        letClose ??= device.holdOpen?.();
       }
       running = undefined;
       set({ failing: waiting.length > 0 });
@@ -57,6 +56,7 @@ export function createSaves({ records, device }: CoreServices) {
       failing: false,
       add(noteId, step) {
         for (const list of [waiting, ...reads]) list.push({ noteId, step });
+        letClose ??= device.holdOpen?.();
         get().flush();
       },
       flush() {

@@ -51,6 +51,16 @@ function warp(ink: Ink): Ink {
 
 const near = ({ x, y }: Point, spread: number) => ({ x: x + noise(spread), y: y + noise(spread) });
 
+/** A character from a pen that drags as it lands and lifts. */
+export function addHooks(ink: Ink): Ink {
+  const reach = 0.075 * boundsOf(ink).size;
+  return ink.map((stroke) => [
+    near(stroke[0], reach),
+    ...stroke,
+    near(stroke[stroke.length - 1], reach),
+  ]);
+}
+
 /** Now and then a pen drags as it lands or lifts, skips, or draws a stroke from its other end. */
 function fumble(stroke: Stroke): Ink {
   if (stroke.length < 4) return [stroke];

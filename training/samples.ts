@@ -1,8 +1,9 @@
+import { drawDigit } from './composed/digitForms';
 import { typeset } from './composed/fonts';
 import { inventHand } from './composed/hand';
 import { fitRecorded, setLine, setPlace, spellWords } from './composed/lettering';
 import { bookName, numbers, phrase } from './composed/phrases';
-import { distort } from './distortion';
+import { addHooks, distort } from './distortion';
 import { join, type Writing } from './ink';
 import { chance, integer, oneOf, pick, several } from './random';
 import { findHardDigits } from './recorded/hardDigits';
@@ -35,7 +36,12 @@ export function createSampler(writers: Writer[]): () => Writing {
     const usual = inventHand(writers, withLetters());
     const glyph = (character: string) => {
       const hard = hardDigits.get(character);
-      return hard && chance(0.75) ? pick(hard) : usual.glyph(character);
+      if (!hard) return usual.glyph(character);
+      return oneOf(
+        [5, () => pick(hard)],
+        [2, () => drawDigit(character) ?? pick(hard)],
+        [3, () => addHooks(usual.glyph(character))]
+      );
     };
     const hand = { ...usual, glyph };
     const text = chance(0.5) ? `${bookName()} ${numbers()}` : several(1, 2, numbers).join('; ');
@@ -68,8 +74,8 @@ export function createSampler(writers: Writer[]): () => Writing {
 
   return () => {
     const { text, ink } = oneOf(
-      [36, composedLine],
-      [15, hardNumbers],
+      [33, composedLine],
+      [18, hardNumbers],
       [22, () => pick(words)],
       [8, recordedLine],
       [12, recordedWords],

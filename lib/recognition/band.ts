@@ -85,7 +85,9 @@ export function bandOf(parts: readonly Moments[]): Band {
   const { x, y, varianceX, varianceY, covariance } = spreadOf(parts);
   const isWide = varianceX > varianceY;
   const unexplained = isWide ? varianceY - (covariance * covariance) / varianceX : varianceY;
-  const doubted = varianceX + SLOPE_DOUBT * Math.max(0, unexplained) + DOT_LENGTH;
+  // The doubt fades as the slope explains more of the spread.
+  const doubt = (SLOPE_DOUBT * unexplained * unexplained) / (varianceY || 1);
+  const doubted = varianceX + doubt + DOT_LENGTH;
   const slope = covariance / doubted;
   const across =
     (varianceY - 2 * slope * covariance + slope * slope * varianceX) / (1 + slope * slope);

@@ -15,8 +15,11 @@ export interface Language<State> {
   /** Readings whose states share a key are merged, and the likeliest speaks for them. */
   keyOf(state: State): string;
   moves(state: State, char: string): Move<State>[];
-  /** Whether text may end here. It is asked after a final space. */
-  isComplete(state: State): boolean;
+  /**
+   * Set for a state in the middle of something, where text may not end: the most that the rest of
+   * it can weigh. Such states have a beam of their own, so that they never crowd out the others.
+   */
+  outlook?(state: State): number | undefined;
 }
 
 export interface Transcript {
@@ -46,6 +49,7 @@ interface Path {
 interface Node<State> {
   state: State;
   lastSymbol: number;
+  outlook?: number;
   edges: (Edge<State>[] | undefined)[];
 }
 
@@ -71,7 +75,7 @@ function edgeFinder<State>(language: Language<State>) {
   return (from: Node<State>, symbol: number) => {
     from.edges[symbol] ??= language.moves(from.state, ALPHABET[symbol]).map((move) => {
       const key = ALPHABET[symbol] + language.keyOf(move.state);
-      const to = nodes.get(key) ?? { state: move.state, lastSymbol: symbol, edges: [] };
+      const to = nodes.get(key) ?? { state: move.state, lastSymbol: symbol, outlook: language.outlook?.(move.state), edges: [] };
       nodes.set(key, to);
       return { to, weight: move.weight, space: move.space };
     });
@@ -116,7 +120,17 @@ function advance<State>(
     }
     add(node, weight * blank, held, path.trail);
   }
-  return [...next].sort((a, b) => weightOf(b[1]) - weightOf(a[1]));
+  const promise = ([node, path]: Beam<State>[number]) => weightOf(path) * (node.outlook ?? 1);
+  return [...next].filter(([, path]) => weightOf(path) > 0).sort((a, b) => promise(b) - promise(a));
+}
+
+function prune<State>(beam: Beam<State>, width: number): Beam<State> {
+  const least = weightOf(beam[0][1]) * NEGLIGIBLE;
+  let whole = 0;
+  let partial = 0;
+  return beam.filter(
+    ([node, path]) => weightOf(path) > least && (node.outlook ? ++partial : ++whole) <= width
+  );
 }
 
 function transcribe(path: Path, total: number): Transcript {
@@ -141,11 +155,11 @@ export async function searchBeam<State>(
   let beam: Beam<State> = [[start, { resting: 1, writing: 0, trail: null, trailWeight: 1 }]];
   for (const step of steps) {
     await pace();
-    beam = advance(beam, step, edgesOf).slice(0, width);
+    beam = prune(advance(beam, step, edgesOf), width);
   }
   const guesses = [{ symbol: SPACE, char: ' ', chance: 1 }];
   const complete = advance(beam, { at: Infinity, blank: 0, guesses }, edgesOf)
-    .filter(([node, path]) => weightOf(path) > 0 && language.isComplete(node.state))
+    .filter(([node]) => !node.outlook)
     .map(([, path]) => path);
   const total = complete.reduce((sum, path) => sum + weightOf(path), 0);
   return complete.map((path) => transcribe(path, total));

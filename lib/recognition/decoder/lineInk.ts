@@ -1,42 +1,41 @@
 import type { Box } from '@/contract/bodies';
 import { boxOfPoints, joinBoxes } from '@/lib/ink/box';
-import type { PlacedLine } from '../featuresPlacement';
-import type { Transcript } from './beam';
+import type { PlacedLine, StepSpan } from '../featuresPlacement';
 
-export interface PlacedStroke {
+export interface PlacedStroke extends StepSpan {
   id: string;
   box: Box;
-  /** The step at its middle. */
-  at: number;
 }
+
+/** The network may name a character this many steps before its ink begins. */
+const EARLY_STEPS = 1.5;
+
+const middleOf = ({ from, to }: StepSpan) => (from + to) / 2;
 
 /** A line's strokes from left to right. */
 export const placeStrokes = ({ traces, spans }: PlacedLine): PlacedStroke[] =>
   traces
-    .map(({ id, points }, index) => ({
-      id,
-      box: boxOfPoints(points),
-      at: (spans[index].from + spans[index].to - 1) / 2,
-    }))
-    .sort((a, b) => a.at - b.at);
+    .map(({ id, points }, index) => ({ id, box: boxOfPoints(points), ...spans[index] }))
+    .sort((a, b) => middleOf(a) - middleOf(b));
 
 export const boxOfStrokes = (strokes: readonly PlacedStroke[]) =>
   strokes.map(({ box }) => box).reduce(joinBoxes);
 
-/** The steps that belong to part of a transcript: up to halfway to the characters beside it. */
-export function reachOf({ text, steps }: Omit<Transcript, 'share'>, start: number, end: number) {
-  const before = text.slice(0, start).trimEnd().length - 1;
-  const after = text.length - text.slice(end).trimStart().length;
-  return {
-    from: (steps[start] + (steps[before] ?? -Infinity)) / 2,
-    to: (steps[end - 1] + (steps[after] ?? Infinity)) / 2,
-  };
+/**
+ * How many strokes lie before the cut between the characters seen at two steps, either of which is
+ * absent at an end of the line. Steps are rough, so the cut falls at the widest gap near them.
+ */
+export function cutBetween(strokes: readonly PlacedStroke[], left?: number, right?: number) {
+  if (left === undefined) return 0;
+  if (right === undefined) return strokes.length;
+  let cut = strokes.findLastIndex((stroke) => middleOf(stroke) < (left + right + 1) / 2) + 1;
+  let widest = 0;
+  let inkEnd = strokes[0].to;
+  strokes.forEach(({ from, to }, index) => {
+    const isBetween = from > left + 1 && inkEnd < right + EARLY_STEPS;
+    const gap = isBetween ? Math.min(...strokes.slice(index).map((later) => later.from)) - inkEnd : 0;
+    if (gap > widest) [cut, widest] = [index, gap];
+    inkEnd = Math.max(inkEnd, to);
+  });
+  return cut;
 }
-
-export const strokesWithin = (
-  strokes: readonly PlacedStroke[],
-  { from, to }: { from: number; to: number }
-) => strokes.filter(({ at }) => at >= from && at < to);
-
-export const nearestStroke = (strokes: readonly PlacedStroke[], at: number) =>
-  strokes.reduce((a, b) => (Math.abs(b.at - at) < Math.abs(a.at - at) ? b : a));

@@ -92,6 +92,6 @@ export function notesLanguage(isVouchedFor: boolean): Language<NotesState> {
       state.cited + ('prose' in state ? state.prose.context : stateKey(state.grammar)),
     moves: (state, char) =>
       'prose' in state ? movesInProse(state, char, openings) : movesInReference(state, char),
-    isComplete: (state) => 'prose' in state,
+    outlook: (state) => ('prose' in state ? undefined : (state.grammar.node?.heaviest ?? 1)),
   };
 }

@@ -2,13 +2,15 @@ import type { Pace } from '@/lib/pace';
 import { findMentions } from '@/lib/scripture/mentions';
 import { type PlaceReading, poolReadings, scaleReadings } from '@/lib/scripture/place';
 import type { InkMention } from '../reading';
-import { searchBeam } from './beam';
-import { boxOfStrokes, type PlacedStroke, reachOf, strokesWithin } from './lineInk';
+import { searchBeam, type Transcript } from './beam';
+import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { notesLanguage } from './notesLanguage';
 import { kindOf } from './prose';
-import type { Step } from './steps';
+import { type Step, settle } from './steps';
 
-const BEAM_WIDTH = 32;
+const BEAM_WIDTH = 16;
+/** How many steps from a digit a reference may reach. Elsewhere only the best guess is followed. */
+const REACH = { before: 70, after: 8 };
 const FAINTEST_DIGIT = 0.02;
 const FAINTEST_TRANSCRIPT = 0.002;
 const MAX_READINGS = 6;
@@ -23,6 +25,15 @@ interface Poll {
 const mayHoldDigit = ({ guesses }: Step) =>
   guesses.some(({ char, chance }) => chance > FAINTEST_DIGIT && kindOf(char) === 'digit');
 
+function strokesOf({ text, steps }: Transcript, start: number, end: number, strokes: readonly PlacedStroke[]) {
+  const before = text.slice(0, start).trimEnd().length - 1;
+  const after = text.length - text.slice(end).trimStart().length;
+  return strokes.slice(
+    cutBetween(strokes, steps[before], steps[start]),
+    cutBetween(strokes, steps[end - 1], steps[after])
+  );
+}
+
 /**
  * Finds the references of a line. Each likely transcript is parsed as text and votes, with its
  * share, for what it finds. `isVouchedFor` says that the writer calls this ink a reference.
@@ -33,14 +44,18 @@ export async function readMentions(
   pace: Pace,
   isVouchedFor = false
 ): Promise<InkMention[]> {
-  if (!isVouchedFor && !steps.some(mayHoldDigit)) return [];
+  const digitSteps = steps.filter(mayHoldDigit).map(({ at }) => at);
+  if (digitSteps.length === 0 && !isVouchedFor) return [];
+  const mayBeInReference = ({ at }: Step) =>
+    isVouchedFor || digitSteps.some((digit) => at > digit - REACH.before && at < digit + REACH.after);
+  const focused = steps.map((step) => (mayBeInReference(step) ? step : settle(step)));
   const polls: Poll[] = [];
-  for (const transcript of await searchBeam(steps, notesLanguage(isVouchedFor), BEAM_WIDTH, pace)) {
+  for (const transcript of await searchBeam(focused, notesLanguage(isVouchedFor), BEAM_WIDTH, pace)) {
     if (!isVouchedFor && transcript.share < FAINTEST_TRANSCRIPT) break;
     await pace();
     const voted = new Set<Poll>();
     for (const { start, end, readings } of findMentions(transcript.text, isVouchedFor)) {
-      const strokes = strokesWithin(lineStrokes, reachOf(transcript, start, end));
+      const strokes = strokesOf(transcript, start, end, lineStrokes);
       if (strokes.length === 0) continue;
       let poll = polls.find((open) => open.strokes.some((stroke) => strokes.includes(stroke)));
       if (!poll) {

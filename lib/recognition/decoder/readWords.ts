@@ -1,7 +1,7 @@
 import type { Pace } from '@/lib/pace';
 import type { WordReading } from '../reading';
 import { type Language, searchBeam, type Transcript } from './beam';
-import { boxOfStrokes, nearestStroke, type PlacedStroke, strokesWithin } from './lineInk';
+import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { PROSE_START, type ProseState, proseMove } from './prose';
 import type { Step } from './steps';
 
@@ -21,7 +21,6 @@ const spellings: Language<{ text: string; prose: ProseState }> = {
     const { state: prose, weight } = proseMove(state.prose, char);
     return [{ state: { text: state.text + char, prose }, weight }];
   },
-  isComplete: () => true,
 };
 
 function cutAtSpaces(steps: readonly Step[]): Step[][] {
@@ -68,12 +67,12 @@ export async function readWords(
   for (const piece of cutAtSpaces(steps)) {
     words.push(...compareWords(await searchBeam(piece, spellings, BEAM_WIDTH, pace)));
   }
-  return words.map(({ first, last, ...word }, index) => {
-    const from = (first + (words[index - 1]?.last ?? -Infinity)) / 2;
-    const to = (last + (words[index + 1]?.first ?? Infinity)) / 2;
-    const own = strokesWithin(strokes, { from, to });
+  let taken = 0;
+  return words.map(({ text, alternatives, confidence, last }, index) => {
+    const own = strokes.slice(taken, cutBetween(strokes, last, words[index + 1]?.first));
+    taken += own.length;
     // A word joined to its neighbour has no stroke of its own.
-    const shown = own.length > 0 ? own : [nearestStroke(strokes, (first + last) / 2)];
-    return { ...word, strokeCount: own.length, box: boxOfStrokes(shown) };
+    const box = boxOfStrokes(own.length > 0 ? own : [strokes[Math.max(0, taken - 1)]]);
+    return { text, alternatives, confidence, strokeCount: own.length, box };
   });
 }

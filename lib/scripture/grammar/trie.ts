@@ -2,12 +2,14 @@ export type TrieEntry<Token> = readonly [spelling: string, token: Token];
 
 let nodeCount = 0;
 
-/** Spellings that share their first `depth` characters. It branches on first use, so it starts up at no cost. */
-export class Trie<Token> {
+/** Spellings that share their first `depth` characters. It only branches where it is read. */
+export class Trie<Token extends { weight: number }> {
   /** Unique among all tries. */
   readonly id = nodeCount++;
   /** What the characters so far spell. */
   readonly tokens: Token[];
+  /** The greatest weight of any spelling that starts this way. */
+  readonly heaviest: number;
   private children?: Map<string, Trie<Token>>;
 
   constructor(
@@ -15,6 +17,7 @@ export class Trie<Token> {
     private readonly depth = 0
   ) {
     this.tokens = entries.filter((entry) => entry[0].length === depth).map((entry) => entry[1]);
+    this.heaviest = entries.reduce((most, entry) => Math.max(most, entry[1].weight), 0);
   }
 
   next(char: string): Trie<Token> | undefined {

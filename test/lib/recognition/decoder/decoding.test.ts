@@ -23,7 +23,7 @@ async function decode(line, lead = 0.6) {
     scores[at * ALPHABET.length + (CLASS_OF.get(first) ?? BLANK)] += lead;
     scores[at * ALPHABET.length + (CLASS_OF.get(second) ?? BLANK)] += 1 - lead;
     scores[(at + 1) * ALPHABET.length + BLANK] = 1;
-    if (first !== ' ') strokes.push({ id: first + index, at, box: { x: at, y: 0, w: 2, h: 2 } });
+    if (first !== ' ') strokes.push({ id: first + index, from: at, to: at + 1, box: { x: at, y: 0, w: 2, h: 2 } });
   });
   const steps = await readSteps(scores, unpaced);
   const words = await readWords(steps, strokes, unpaced);
@@ -94,7 +94,6 @@ test('the beam search gives each text the weight of all its alignments', async (
     start: '',
     keyOf: (text) => text,
     moves: (text, char) => [{ state: text + char, weight: 1 }],
-    isComplete: () => true,
   };
   const chance = fc.integer({ min: 2, max: 9 }).map((tenths) => tenths / 10);
   const anySteps = fc.array(fc.record({ _: chance, a: chance, b: chance }), { maxLength: 4 });

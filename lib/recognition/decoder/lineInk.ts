@@ -7,9 +7,6 @@ export interface PlacedStroke extends StepSpan {
   box: Box;
 }
 
-/** The network may name a character this many steps before its ink begins. */
-const EARLY_STEPS = 1.5;
-
 const middleOf = ({ from, to }: StepSpan) => (from + to) / 2;
 
 /** A line's strokes from left to right. */
@@ -22,20 +19,10 @@ export const boxOfStrokes = (strokes: readonly PlacedStroke[]) =>
   strokes.map(({ box }) => box).reduce(joinBoxes);
 
 /**
- * How many strokes lie before the cut between the characters seen at two steps, either of which is
- * absent at an end of the line. Steps are rough, so the cut falls at the widest gap near them.
+ * How many strokes lie before the cut between the characters seen at two steps. At an end of the
+ * line, one of the steps is absent.
  */
-export function cutBetween(strokes: readonly PlacedStroke[], left?: number, right?: number) {
-  if (left === undefined) return 0;
-  if (right === undefined) return strokes.length;
-  let cut = strokes.findLastIndex((stroke) => middleOf(stroke) < (left + right + 1) / 2) + 1;
-  let widest = 0;
-  let inkEnd = strokes[0].to;
-  strokes.forEach(({ from, to }, index) => {
-    const isBetween = from > left + 1 && inkEnd < right + EARLY_STEPS;
-    const gap = isBetween ? Math.min(...strokes.slice(index).map((later) => later.from)) - inkEnd : 0;
-    if (gap > widest) [cut, widest] = [index, gap];
-    inkEnd = Math.max(inkEnd, to);
-  });
-  return cut;
+export function cutBetween(strokes: readonly PlacedStroke[], left = -Infinity, right = Infinity) {
+  const cut = middleOf({ from: left, to: right + 1 });
+  return strokes.findLastIndex((stroke) => middleOf(stroke) < cut) + 1;
 }

@@ -27,6 +27,7 @@ const MAX_ITEMS = 30;
 const TAKES_DIGIT = /(^|\D)(\d{1,2})?$/;
 const TAKES_COLON = /^\d+$|-\d+$/;
 const TAKES_DASH = /^[\d:]+$/;
+const COUNT_OR_TIME = /^(\d+|(1[0-2]|\d):[1-5][05])$/;
 const WHOLE_ITEM = /^(\d+)(?::(\d+))?(?:-(\d+)(?::(\d+))?)?$/;
 
 /** How often each kind of item is written, where a single verse weighs 1. */
@@ -36,6 +37,8 @@ const WEIGHT = {
   chapter: 0.3,
   furtherChapter: 0.15,
   longRange: 0.2,
+  /** "Jan 9:52". */
+  oddLabel: 0.005,
 };
 const USUAL_SPAN = { chapters: 4, verses: 20 };
 
@@ -89,7 +92,8 @@ export function lastPlace(citation: Citation): Place | null {
 }
 
 /** How likely people are to write this as a citation's last item. */
-export function weighPlace(place: Place, { earlier }: Citation): number {
+export function weighPlace(place: Place, { earlier, isLabel, numbers }: Citation): number {
+  if (isLabel && !COUNT_OR_TIME.test(numbers)) return WEIGHT.oddLabel;
   const { chapter, verseStart, chapterEnd, verseEnd } = place;
   const chapters = (chapterEnd ?? 0) - (chapter ?? 0);
   const verses = (verseEnd ?? 0) - (verseStart ?? 0);

@@ -85,7 +85,7 @@ const books = (): Entries =>
 const bridges = (): Entries => [
   ...spell([' ', '. '], 1, { kind: 'bridge' }),
   ...spell(['', '.', ' . '], 0.2, { kind: 'bridge' }),
-  ...spell([': ', ', '], 0.01, { kind: 'bridge', needsVerse: true }),
+  ...spell([...spaced(':', '-'), ', '], 0.01, { kind: 'bridge', needsVerse: true }),
   ...spell(combine([' ', '. ', ', '], CHAPTER_WORDS, SPACE_OR_NOT), 0.1, { kind: 'bridge' }),
   ...spell(combine([' ', '. ', ', '], VERSE_WORDS, SPACE_OR_NOT), 0.05, { kind: 'verseBridge' }),
 ];

@@ -59,11 +59,14 @@ interface Edge<State> extends Omit<Move<State>, 'state'> {
 
 type Beam<State> = [Node<State>, Path][];
 
-/** Readings this far behind the best are given up. */
+/** A reading is given up when it falls this far behind the best, or the best of its own beam. */
 const NEGLIGIBLE = 1e-5;
+const FAR_BEHIND = 1e-3;
 const SPACE = ALPHABET.indexOf(' ');
 
 const weightOf = (path: Path) => path.resting + path.writing;
+
+const promiseOf = ([node, path]: Beam<unknown>[number]) => weightOf(path) * (node.outlook ?? 1);
 
 function extend(before: Trail | null, char: string, at: number, space: Move<unknown>['space']) {
   return space === 'dropped' ? before : { text: space ? ` ${char}` : char, at, before };
@@ -75,7 +78,12 @@ function edgeFinder<State>(language: Language<State>) {
   return (from: Node<State>, symbol: number) => {
     from.edges[symbol] ??= language.moves(from.state, ALPHABET[symbol]).map((move) => {
       const key = ALPHABET[symbol] + language.keyOf(move.state);
-      const to = nodes.get(key) ?? { state: move.state, lastSymbol: symbol, outlook: language.outlook?.(move.state), edges: [] };
+      const to = nodes.get(key) ?? {
+        state: move.state,
+        lastSymbol: symbol,
+        outlook: language.outlook?.(move.state),
+        edges: [],
+      };
       nodes.set(key, to);
       return { to, weight: move.weight, space: move.space };
     });
@@ -120,17 +128,21 @@ function advance<State>(
     }
     add(node, weight * blank, held, path.trail);
   }
-  const promise = ([node, path]: Beam<State>[number]) => weightOf(path) * (node.outlook ?? 1);
-  return [...next].filter(([, path]) => weightOf(path) > 0).sort((a, b) => promise(b) - promise(a));
+  return [...next]
+    .filter(([, path]) => weightOf(path) > 0)
+    .sort((a, b) => promiseOf(b) - promiseOf(a));
 }
 
 function prune<State>(beam: Beam<State>, width: number): Beam<State> {
   const least = weightOf(beam[0][1]) * NEGLIGIBLE;
-  let whole = 0;
-  let partial = 0;
-  return beam.filter(
-    ([node, path]) => weightOf(path) > least && (node.outlook ? ++partial : ++whole) <= width
-  );
+  const whole = { room: width, floor: 0 };
+  const partial = { room: width, floor: 0 };
+  return beam.filter((entry) => {
+    const group = entry[0].outlook ? partial : whole;
+    const promise = promiseOf(entry);
+    group.floor ||= Math.max(least, promise * FAR_BEHIND);
+    return (promise > group.floor || entry === beam[0]) && group.room-- > 0;
+  });
 }
 
 function transcribe(path: Path, total: number): Transcript {

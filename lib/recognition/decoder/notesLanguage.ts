@@ -18,11 +18,11 @@ type NotesState = InProse | InReference;
 
 const WEIGHT = {
   /** A reference in its usual form, against prose. */
-  reference: 1,
+  reference: 8,
   /** The same, in ink that the writer calls a reference. */
   vouchedFor: 1000,
   /** "Room 4" and the like. */
-  label: 1,
+  label: 8,
   /** No gap between a reference and the word beside it. */
   addedSpace: 0.02,
   /** A gap within a name or a number. */

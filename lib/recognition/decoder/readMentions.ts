@@ -11,7 +11,7 @@ import { type Step, settle } from './steps';
 const BEAM_WIDTH = 16;
 /** How many steps from a digit a reference may reach. Elsewhere only the best guess is followed. */
 const REACH = { before: 70, after: 8 };
-const FAINTEST_DIGIT = 0.02;
+const FAINTEST_DIGIT = 0.005;
 const FAINTEST_TRANSCRIPT = 0.002;
 const MAX_READINGS = 6;
 
@@ -25,7 +25,12 @@ interface Poll {
 const mayHoldDigit = ({ guesses }: Step) =>
   guesses.some(({ char, chance }) => chance > FAINTEST_DIGIT && kindOf(char) === 'digit');
 
-function strokesOf({ text, steps }: Transcript, start: number, end: number, strokes: readonly PlacedStroke[]) {
+function strokesOf(
+  { text, steps }: Transcript,
+  start: number,
+  end: number,
+  strokes: readonly PlacedStroke[]
+) {
   const before = text.slice(0, start).trimEnd().length - 1;
   const after = text.length - text.slice(end).trimStart().length;
   return strokes.slice(
@@ -47,10 +52,16 @@ export async function readMentions(
   const digitSteps = steps.filter(mayHoldDigit).map(({ at }) => at);
   if (digitSteps.length === 0 && !isVouchedFor) return [];
   const mayBeInReference = ({ at }: Step) =>
-    isVouchedFor || digitSteps.some((digit) => at > digit - REACH.before && at < digit + REACH.after);
+    isVouchedFor ||
+    digitSteps.some((digit) => at > digit - REACH.before && at < digit + REACH.after);
   const focused = steps.map((step) => (mayBeInReference(step) ? step : settle(step)));
   const polls: Poll[] = [];
-  for (const transcript of await searchBeam(focused, notesLanguage(isVouchedFor), BEAM_WIDTH, pace)) {
+  for (const transcript of await searchBeam(
+    focused,
+    notesLanguage(isVouchedFor),
+    BEAM_WIDTH,
+    pace
+  )) {
     if (!isVouchedFor && transcript.share < FAINTEST_TRANSCRIPT) break;
     await pace();
     const voted = new Set<Poll>();

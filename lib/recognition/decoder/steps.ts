@@ -18,7 +18,7 @@ export interface Step {
 }
 
 /** The network is surer than it is right on a new hand, so its probabilities are flattened. */
-const SOFTENING = 0.8;
+const SOFTENING = 1;
 const FAINTEST = 1e-4;
 const MAX_GUESSES = 10;
 const STEPS_PER_SLICE = 32;
@@ -44,12 +44,18 @@ function readStep(scores: Float32Array, at: number): Step {
   }
   for (const guess of guesses) guess.chance **= SOFTENING;
   guesses.sort((a, b) => b.chance - a.chance);
-  return { at, blank: Math.max(blank, FAINTEST) ** SOFTENING, guesses: guesses.slice(0, MAX_GUESSES) };
+  return {
+    at,
+    blank: Math.max(blank, FAINTEST) ** SOFTENING,
+    guesses: guesses.slice(0, MAX_GUESSES),
+  };
 }
 
-/** A step with only its likeliest outcome. */
+/** A step with only its likeliest outcome. A blank stays possible, so that a search never dies out. */
 export const settle = ({ at, blank, guesses: [best] }: Step): Step =>
-  best?.chance > blank ? { at, blank: 0, guesses: [best] } : { at, blank: 1, guesses: [] };
+  best?.chance > blank
+    ? { at, blank: Number.EPSILON, guesses: [best] }
+    : { at, blank: 1, guesses: [] };
 
 /** The steps of a line's scores. A run of blank steps says no more than one does. */
 export async function readSteps(scores: Float32Array, pace: Pace): Promise<Step[]> {

@@ -25,16 +25,21 @@ test.each([
   expect(describeChips(findReferences(await read(handwrite(text))).references)).toBe(chips);
 });
 
-test.each([0, -8, 8])('at a slope of %d°, a chip and each word own just their ink', async (slope) => {
-  const words = ['we', 'read', 'Matthew', '5:14', 'with', 'joy'];
-  const counts = words.map((word) => handwrite(word).length);
-  const ink = handwrite(words.join(' '), { slope });
-  const [line] = await read(ink);
-  const first = counts[0] + counts[1];
-  const own = tracesOf(ink).slice(first, first + counts[2] + counts[3]);
-  expect(line.words.map(({ strokeCount }) => strokeCount)).toEqual(counts);
-  expect(new Set(findReferences([line]).references[0].strokeIds)).toEqual(new Set(own.map(({ id }) => id)));
-});
+test.each([0, -8, 8])(
+  'at a slope of %d°, a chip and each word own just their ink',
+  async (slope) => {
+    const words = ['we', 'read', 'Matthew', '5:14', 'with', 'joy'];
+    const counts = words.map((word) => handwrite(word).length);
+    const ink = handwrite(words.join(' '), { slope });
+    const [line] = await read(ink);
+    const first = counts[0] + counts[1];
+    const own = tracesOf(ink).slice(first, first + counts[2] + counts[3]);
+    expect(line.words.map(({ strokeCount }) => strokeCount)).toEqual(counts);
+    expect(new Set(findReferences([line]).references[0].strokeIds)).toEqual(
+      new Set(own.map(({ id }) => id))
+    );
+  }
+);
 
 test('only a line that has changed or moved is read again', async () => {
   const kept = handwrite('John 3:16', { y: 200 });

@@ -23,7 +23,8 @@ async function decode(line, lead = 0.6) {
     scores[at * ALPHABET.length + (CLASS_OF.get(first) ?? BLANK)] += lead;
     scores[at * ALPHABET.length + (CLASS_OF.get(second) ?? BLANK)] += 1 - lead;
     scores[(at + 1) * ALPHABET.length + BLANK] = 1;
-    if (first !== ' ') strokes.push({ id: first + index, from: at, to: at + 1, box: { x: at, y: 0, w: 2, h: 2 } });
+    if (first !== ' ')
+      strokes.push({ id: first + index, from: at, to: at + 1, box: { x: at, y: 0, w: 2, h: 2 } });
   });
   const steps = await readSteps(scores, unpaced);
   const words = await readWords(steps, strokes, unpaced);

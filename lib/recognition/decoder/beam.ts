@@ -1,12 +1,13 @@
 import type { Pace } from '@/lib/pace';
 import { ALPHABET, BLANK } from '../alphabet';
-import type { Step } from './steps';
+import { type Step, UNSEEN_LETTER } from './steps';
 
 export interface Move<State> {
   state: State;
   weight: number;
-  /** Gaps in ink are weak evidence, so a move may overlook a space or supply one. */
-  space?: 'dropped' | 'added';
+  /** What to write in place of the character, or before it, where the network went wrong. */
+  instead?: string;
+  spaceBefore?: boolean;
 }
 
 /** Weighs text, one lower-case character at a time. */
@@ -53,7 +54,8 @@ interface Node<State> {
   edges: (Edge<State>[] | undefined)[];
 }
 
-interface Edge<State> extends Omit<Move<State>, 'state'> {
+interface Edge<State> {
+  move: Move<State>;
   to: Node<State>;
 }
 
@@ -68,16 +70,18 @@ const weightOf = (path: Path) => path.resting + path.writing;
 
 const promiseOf = ([node, path]: Beam<unknown>[number]) => weightOf(path) * (node.outlook ?? 1);
 
-function extend(before: Trail | null, char: string, at: number, space: Move<unknown>['space']) {
-  return space === 'dropped' ? before : { text: space ? ` ${char}` : char, at, before };
+function extend(before: Trail | null, char: string, at: number, move: Move<unknown>) {
+  const text = move.instead ?? char;
+  return { text: move.spaceBefore ? ` ${text}` : text, at, before };
 }
 
 /** Asks the language about each state and character just once. */
 function edgeFinder<State>(language: Language<State>) {
   const nodes = new Map<string, Node<State>>();
   return (from: Node<State>, symbol: number) => {
-    from.edges[symbol] ??= language.moves(from.state, ALPHABET[symbol]).map((move) => {
-      const key = ALPHABET[symbol] + language.keyOf(move.state);
+    const char = ALPHABET[symbol] ?? UNSEEN_LETTER.char;
+    from.edges[symbol] ??= language.moves(from.state, char).map((move) => {
+      const key = char + language.keyOf(move.state);
       const to = nodes.get(key) ?? {
         state: move.state,
         lastSymbol: symbol,
@@ -85,7 +89,7 @@ function edgeFinder<State>(language: Language<State>) {
         edges: [],
       };
       nodes.set(key, to);
-      return { to, weight: move.weight, space: move.space };
+      return { to, move };
     });
     return from.edges[symbol];
   };
@@ -122,8 +126,10 @@ function advance<State>(
       if (isRepeat) held = path.writing * scale * chance;
       const fresh = (isRepeat ? path.resting * scale : weight) * chance;
       if (fresh < NEGLIGIBLE) continue;
-      for (const edge of edgesOf(node, symbol)) {
-        add(edge.to, 0, fresh * edge.weight, extend(path.trail, char, at, edge.space));
+      for (const { to, move } of edgesOf(node, symbol)) {
+        const reached = fresh * move.weight;
+        if (reached * (to.outlook ?? 1) < NEGLIGIBLE) continue;
+        add(to, 0, reached, extend(path.trail, char, at, move));
       }
     }
     add(node, weight * blank, held, path.trail);

@@ -10,81 +10,114 @@ import {
 } from '@/lib/scripture/grammar/automaton';
 import type { Language, Move } from './beam';
 import { kindOf, PROSE_START, type ProseState, proseMove } from './prose';
+import { UNSEEN_LETTER } from './steps';
 
 /** `cited` sums up the references so far, so that readings which differ in them stay apart. */
 type InProse = { cited: string; prose: ProseState };
 type InReference = { cited: string; grammar: GrammarState; onward?: GrammarMove[] };
 type NotesState = InProse | InReference;
+type NotesMove = Move<NotesState>;
 
 const WEIGHT = {
-  /** A reference in its usual form, against prose. */
-  reference: 8,
-  /** The same, in ink that the writer calls a reference. */
+  /** A reference or a label in its usual form, against prose. */
+  opening: 1,
+  /** A reference in ink that the writer calls one. */
   vouchedFor: 1000,
-  /** "Room 4" and the like. */
-  label: 8,
+  /** Each letter that fits a name: a long name is less often matched by chance. */
+  nameLetter: 2,
   /** No gap between a reference and the word beside it. */
-  addedSpace: 0.02,
+  addedSpace: 0.01,
   /** A gap within a name or a number. */
   droppedSpace: 0.1,
-  /** A book's name with no number after it. */
+  /** A name with no number after it. */
   bareName: 0.02,
 };
 
-function readOn(cited: string, from: GrammarMove[], char: string, weight = 1, space?: 'added') {
-  const moves: Move<NotesState>[] = [];
-  for (const move of from) {
-    const grammar = readChar(move.state, char);
-    if (grammar) moves.push({ state: { cited, grammar }, weight: weight * move.weight, space });
+const isInName = ({ citation }: GrammarState) => citation.key === '';
+
+function readOn(cited: string, from: GrammarMove[], char: string): NotesMove[] {
+  const moves: NotesMove[] = [];
+  for (const { state, weight } of from) {
+    const grammar = readChar(state, char);
+    if (!grammar) continue;
+    const bonus = isInName(grammar) && kindOf(char) === 'letter' ? WEIGHT.nameLetter : 1;
+    moves.push({ state: { cited, grammar }, weight: weight * bonus });
   }
   return moves;
 }
 
+/** Supplies a letter of a name that the network missed or took for another. */
+function supplyLetter(cited: string, from: GrammarMove[]): NotesMove[] {
+  return from.flatMap(({ state, weight }) =>
+    state.ordinal === undefined || !state.node
+      ? []
+      : [...state.node.children].map(([letter, node]) => ({
+          state: { cited, grammar: { ...state, node } },
+          weight,
+          instead: state.node?.depth === 0 ? letter.toUpperCase() : letter,
+        }))
+  );
+}
+
+const afterAddedSpace = (moves: NotesMove[], weight = 1): NotesMove[] =>
+  moves.map((move) => ({
+    state: move.state,
+    weight: move.weight * weight * WEIGHT.addedSpace,
+    spaceBefore: true,
+  }));
+
 function movesInProse({ cited, prose }: InProse, char: string, openings: GrammarMove[]) {
+  if (char === UNSEEN_LETTER.char) {
+    return prose.last === 'space' ? supplyLetter(cited, openings) : [];
+  }
   const { state, weight } = proseMove(prose, char);
   const stay = { state: { cited, prose: state }, weight };
   if (prose.last === 'digit') return [stay];
-  if (prose.last !== 'letter') return [stay, ...readOn(cited, openings, char)];
-  const gap = WEIGHT.addedSpace * proseMove(prose, ' ').weight;
-  return [stay, ...readOn(cited, openings, char, gap, 'added')];
+  const opened = readOn(cited, openings, char);
+  if (prose.last !== 'letter') return [stay, ...opened];
+  return [stay, ...afterAddedSpace(opened, proseMove(prose, ' ').weight)];
+}
+
+/** The ways in which a character may end a reference and carry on as prose. */
+function leaveReference(cited: string, from: GrammarMove[], char: string): NotesMove[] {
+  const isLetter = kindOf(char) === 'letter';
+  const moves: NotesMove[] = [];
+  for (const { state, weight } of from) {
+    const ending = finish(state);
+    if (!ending) continue;
+    const prose = proseMove({ ...PROSE_START, last: isLetter ? 'space' : 'digit' }, char);
+    const { isLabel, key } = state.citation;
+    moves.push({
+      state: { cited: isLabel ? cited : `${cited}${key}|`, prose: prose.state },
+      weight: weight * ending.weight * prose.weight,
+    });
+  }
+  return isLetter ? afterAddedSpace(moves) : moves;
 }
 
 function movesInReference(state: InReference, char: string) {
   const { cited, grammar } = state;
   state.onward ??= reachable(grammar);
+  if (char === UNSEEN_LETTER.char) return supplyLetter(cited, state.onward);
   const moves = readOn(cited, state.onward, char);
   const kind = kindOf(char);
   if (kind === 'digit') return moves;
 
-  if (kind === 'space') {
+  if (kind === 'space' && (isInName(grammar) || grammar.node === null)) {
     // Only the part that the gap interrupts may go on, or one gap would count twice.
     const interrupted = { cited, grammar, onward: state.onward.slice(0, 1) };
-    const isInWord = grammar.node === null || grammar.citation.key === '';
-    if (isInWord) moves.push({ state: interrupted, weight: WEIGHT.droppedSpace, space: 'dropped' });
-    if (grammar.ordinal !== undefined) {
-      moves.push({ state: { cited, prose: PROSE_START }, weight: WEIGHT.bareName });
-    }
+    moves.push({ state: interrupted, weight: WEIGHT.droppedSpace, instead: '' });
   }
-  for (const move of state.onward) {
-    const ending = finish(move.state);
-    if (!ending) continue;
-    const prose = proseMove({ ...PROSE_START, last: kind === 'letter' ? 'space' : 'digit' }, char);
-    const { isLabel, key } = move.state.citation;
-    moves.push({
-      state: { cited: isLabel ? cited : `${cited}${key}|`, prose: prose.state },
-      weight:
-        move.weight * ending.weight * prose.weight * (kind === 'letter' ? WEIGHT.addedSpace : 1),
-      space: kind === 'letter' ? 'added' : undefined,
-    });
-  }
-  return moves;
+  const name = kind !== 'letter' && isInName(grammar) && grammar.node?.tokens[0];
+  if (name) moves.push({ state: { cited, prose: PROSE_START }, weight: name.weight * WEIGHT.bareName });
+  return moves.concat(leaveReference(cited, state.onward, char));
 }
 
 /** Study notes: prose with references in it. */
 export function notesLanguage(isVouchedFor: boolean): Language<NotesState> {
   const openings = [
-    ...reachable(referenceStart(), isVouchedFor ? WEIGHT.vouchedFor : WEIGHT.reference),
-    ...reachable(labelStart(), WEIGHT.label),
+    ...reachable(referenceStart(), isVouchedFor ? WEIGHT.vouchedFor : WEIGHT.opening),
+    ...reachable(labelStart(), WEIGHT.opening),
   ];
   return {
     start: { cited: '', prose: PROSE_START },

@@ -5,8 +5,7 @@ import type { InkMention } from '../reading';
 import { searchBeam, type Transcript } from './beam';
 import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { notesLanguage } from './notesLanguage';
-import { kindOf } from './prose';
-import { type Step, settle } from './steps';
+import { isDigit, loosen, type Step, settle } from './steps';
 
 const BEAM_WIDTH = 16;
 /** How many steps from a digit a reference may reach. Elsewhere only the best guess is followed. */
@@ -23,7 +22,7 @@ interface Poll {
 }
 
 const mayHoldDigit = ({ guesses }: Step) =>
-  guesses.some(({ char, chance }) => chance > FAINTEST_DIGIT && kindOf(char) === 'digit');
+  guesses.some((guess) => guess.chance > FAINTEST_DIGIT && isDigit(guess));
 
 function strokesOf(
   { text, steps }: Transcript,
@@ -54,7 +53,7 @@ export async function readMentions(
   const mayBeInReference = ({ at }: Step) =>
     isVouchedFor ||
     digitSteps.some((digit) => at > digit - REACH.before && at < digit + REACH.after);
-  const focused = steps.map((step) => (mayBeInReference(step) ? step : settle(step)));
+  const focused = steps.map((step) => (mayBeInReference(step) ? loosen(step) : settle(step)));
   const polls: Poll[] = [];
   for (const transcript of await searchBeam(
     focused,

@@ -17,7 +17,7 @@ const spellings: Language<{ text: string; prose: ProseState }> = {
   keyOf: ({ text }) => text,
   moves(state, char) {
     if (char === ' ' && state.prose.last === 'space')
-      return [{ state, weight: 1, space: 'dropped' }];
+      return [{ state, weight: 1, instead: '' }];
     const { state: prose, weight } = proseMove(state.prose, char);
     return [{ state: { text: state.text + char, prose }, weight }];
   },

@@ -17,13 +17,20 @@ export interface Step {
   guesses: Guess[];
 }
 
-/** The network is surer than it is right on a new hand, so its probabilities are flattened. */
-const SOFTENING = 1;
+/** Any letter at all: the network sometimes rules out the one that was written. */
+export const UNSEEN_LETTER: Guess = { symbol: ALPHABET.length, char: '\ufffd', chance: 0.001 };
+
+/** The network is too sure of digits in a new hand, so a digit's rivals are raised to this power. */
+const DIGIT_SOFTENING = 0.8;
 const FAINTEST = 1e-4;
 const MAX_GUESSES = 10;
 const STEPS_PER_SLICE = 32;
 
 const SYMBOL_OF = ALPHABET.map((char, index) => CLASS_OF.get(char.toLowerCase()) ?? index);
+
+const likeliestFirst = (a: Guess, b: Guess) => b.chance - a.chance;
+
+export const isDigit = ({ char }: Guess) => char >= '0' && char <= '9';
 
 function readStep(scores: Float32Array, at: number): Step {
   const first = at * ALPHABET.length;
@@ -42,14 +49,20 @@ function readStep(scores: Float32Array, at: number): Step {
     if (chance > small.chance) small.char = ALPHABET[index];
     small.chance += chance;
   }
-  for (const guess of guesses) guess.chance **= SOFTENING;
-  guesses.sort((a, b) => b.chance - a.chance);
-  return {
-    at,
-    blank: Math.max(blank, FAINTEST) ** SOFTENING,
-    guesses: guesses.slice(0, MAX_GUESSES),
-  };
+  guesses.sort(likeliestFirst);
+  if (guesses[0]?.chance > blank && isDigit(guesses[0])) {
+    for (const guess of guesses.filter(isDigit)) guess.chance **= DIGIT_SOFTENING;
+    guesses.sort(likeliestFirst);
+  }
+  return { at, blank: Math.max(blank, FAINTEST), guesses: guesses.slice(0, MAX_GUESSES) };
 }
+
+/** A step at which the network may have missed a letter, mistaken it or seen one too many. */
+export const loosen = ({ at, blank, guesses }: Step): Step => ({
+  at,
+  blank: guesses[0] && isDigit(guesses[0]) ? blank : Math.max(blank, UNSEEN_LETTER.chance),
+  guesses: [...guesses, UNSEEN_LETTER].sort(likeliestFirst),
+});
 
 /** A step with only its likeliest outcome. A blank stays possible, so that a search never dies out. */
 export const settle = ({ at, blank, guesses: [best] }: Step): Step =>

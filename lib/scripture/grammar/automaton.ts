@@ -112,7 +112,7 @@ export function reachable(state: GrammarState, weightSoFar = 1): GrammarMove[] {
 /** Reads a character within the part that a state is in. */
 export function readChar(state: GrammarState, char: string): GrammarState | null {
   if (state.node) {
-    const node = state.node.next(char);
+    const node = state.node.children.get(char);
     return node ? { citation: state.citation, node, ordinal: state.ordinal } : null;
   }
   const citation = char >= '0' && char <= '9' ? addDigit(state.citation, char) : null;

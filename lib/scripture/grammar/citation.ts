@@ -36,11 +36,12 @@ const WEIGHT = {
   outsideCanon: 0.05,
   chapter: 0.3,
   furtherChapter: 0.15,
-  longRange: 0.2,
   /** "Jan 9:52". */
   oddLabel: 0.005,
 };
-const USUAL_SPAN = { chapters: 4, verses: 20 };
+/** A range twice as long as this is written half as often, and so on up to a point. */
+const USUAL_SPAN = { chapters: 2, verses: 8 };
+const MOST_STRETCH = 8;
 
 export const openCitation = (key: string, fields: Partial<Citation> = {}): Citation => ({
   spelling: null,
@@ -101,9 +102,10 @@ export function weighPlace(place: Place, { earlier, isLabel, numbers }: Citation
   if (chapterEnd !== null || (verseStart === null && earlier.length > 0)) {
     weight *= WEIGHT.furtherChapter;
   }
-  if (!mayExist(place)) return weight * WEIGHT.outsideCanon;
-  const isLong = chapters > USUAL_SPAN.chapters || verses > USUAL_SPAN.verses;
-  return isLong ? weight * WEIGHT.longRange : weight;
+  const stretch = chapterEnd === null ? verses / USUAL_SPAN.verses : chapters / USUAL_SPAN.chapters;
+  const endsAtStart = stretch === 0 && numbers.includes('-');
+  if (endsAtStart || !mayExist(place)) return weight * WEIGHT.outsideCanon;
+  return weight / Math.max(1, Math.min(stretch, MOST_STRETCH));
 }
 
 function endsInChapter({ spelling, earlier, numbers, countsVerses }: Citation) {

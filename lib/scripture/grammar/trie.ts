@@ -10,19 +10,19 @@ export class Trie<Token extends { weight: number }> {
   readonly tokens: Token[];
   /** The greatest weight of any spelling that starts this way. */
   readonly heaviest: number;
-  private children?: Map<string, Trie<Token>>;
+  private branches?: Map<string, Trie<Token>>;
 
   constructor(
     private readonly entries: readonly TrieEntry<Token>[],
-    private readonly depth = 0
+    readonly depth = 0
   ) {
     this.tokens = entries.filter((entry) => entry[0].length === depth).map((entry) => entry[1]);
     this.heaviest = entries.reduce((most, entry) => Math.max(most, entry[1].weight), 0);
   }
 
-  next(char: string): Trie<Token> | undefined {
-    this.children ??= this.branch();
-    return this.children.get(char);
+  get children(): ReadonlyMap<string, Trie<Token>> {
+    this.branches ??= this.branch();
+    return this.branches;
   }
 
   private branch() {

@@ -1,12 +1,12 @@
-// Writes assets/model/spelling.json, the letter statistics that the decoder reads prose with.
+// Writes the letter statistics and the word list that the decoder reads prose with.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { BOOK_CODES } from '@/contract/passage';
+import { groupOf, WORD_EDGE } from '@/lib/recognition/decoder/spellingFormat';
 import { spellingsOf } from '@/lib/scripture/grammar/bookSpellings';
 import { buildSpellingTable } from './spellingTable';
 import { STUDY_WORDS } from './studyWords';
 
-const OUTPUT = path.join(__dirname, '../../assets/model/spelling.json');
 /** Study words count as if they made up about 200 in every million. */
 const STUDY_WORD_COUNT = 10_000;
 
@@ -28,4 +28,13 @@ for (const { word, count } of counted) {
     weights.set(text, (weights.get(text) ?? 0) + Math.round(Math.sqrt(count)));
 }
 
-writeFileSync(OUTPUT, `${JSON.stringify(buildSpellingTable(weights))}\n`);
+const wordGroups: Record<string, string> = {};
+for (const word of [...weights.keys()].sort()) {
+  wordGroups[groupOf(word)] = (wordGroups[groupOf(word)] ?? WORD_EDGE) + word + WORD_EDGE;
+}
+
+const save = (name: string, content: object) =>
+  writeFileSync(path.join(__dirname, '../../assets/model', name), `${JSON.stringify(content)}\n`);
+
+save('spelling.json', buildSpellingTable(weights));
+save('words.json', wordGroups);

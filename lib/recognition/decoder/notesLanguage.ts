@@ -20,11 +20,11 @@ type NotesMove = Move<NotesState>;
 
 const WEIGHT = {
   /** A reference or a label in its usual form, against prose. */
-  opening: 1,
+  opening: 0.5,
   /** A reference in ink that the writer calls one. */
   vouchedFor: 1000,
   /** Each letter that fits a name: a long name is less often matched by chance. */
-  nameLetter: 2,
+  nameLetter: 4,
   /** No gap between a reference and the word beside it. */
   addedSpace: 0.01,
   /** A gap within a name or a number. */
@@ -109,7 +109,8 @@ function movesInReference(state: InReference, char: string) {
     moves.push({ state: interrupted, weight: WEIGHT.droppedSpace, instead: '' });
   }
   const name = kind !== 'letter' && isInName(grammar) && grammar.node?.tokens[0];
-  if (name) moves.push({ state: { cited, prose: PROSE_START }, weight: name.weight * WEIGHT.bareName });
+  if (name)
+    moves.push({ state: { cited, prose: PROSE_START }, weight: name.weight * WEIGHT.bareName });
   return moves.concat(leaveReference(cited, state.onward, char));
 }
 

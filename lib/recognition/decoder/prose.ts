@@ -15,7 +15,7 @@ export const PROSE_START: ProseState = { last: 'space', context: WORD_START };
 /** The network has learned some spelling of its own, so the table only gets part of a say. */
 const SPELLING_SAY = 0.4;
 /** Offsets the cost of each letter, which would otherwise favour dropping letters. */
-const LETTER_BONUS = 1.8;
+const LETTER_BONUS = 3;
 const RARE_MARK_WEIGHT = 0.3;
 const COMMON_MARKS = '.,:-\'"()';
 

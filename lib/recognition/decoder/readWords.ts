@@ -3,23 +3,31 @@ import type { WordReading } from '../reading';
 import { type Language, searchBeam, type Transcript } from './beam';
 import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { PROSE_START, type ProseState, proseMove } from './prose';
+import { isKnownWord } from './spelling';
 import type { Step } from './steps';
 
-const BEAM_WIDTH = 8;
+const BEAM_WIDTH = 16;
+const UNKNOWN_WORD_WEIGHT = 0.05;
 /** A line is read in pieces, cut where the network is this sure of a space. */
 const SURE_SPACE = 0.95;
-const MAX_ALTERNATIVES = 3;
-const FAINTEST_ALTERNATIVE = 0.01;
+const MAX_ALTERNATIVES = 5;
+const FAINTEST_ALTERNATIVE = 0.002;
 
 /** Prose in which no two spellings merge, so that the runners-up survive. */
 const spellings: Language<{ text: string; prose: ProseState }> = {
   start: { text: '', prose: PROSE_START },
   keyOf: ({ text }) => text,
   moves(state, char) {
-    if (char === ' ' && state.prose.last === 'space')
-      return [{ state, weight: 1, instead: '' }];
+    if (char === ' ' && state.prose.last === 'space') return [{ state, weight: 1, instead: '' }];
     const { state: prose, weight } = proseMove(state.prose, char);
-    return [{ state: { text: state.text + char, prose }, weight }];
+    const endsWord = state.prose.last === 'letter' && prose.last !== 'letter';
+    const isUnknown = endsWord && !isKnownWord(state.text.replace(/^.*[^a-z]/, ''));
+    return [
+      {
+        state: { text: state.text + char, prose },
+        weight: isUnknown ? weight * UNKNOWN_WORD_WEIGHT : weight,
+      },
+    ];
   },
 };
 

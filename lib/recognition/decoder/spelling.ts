@@ -1,7 +1,15 @@
-import bundled from '@/assets/model/spelling.json';
-import { COST_SCALE, NUMBER_OFFSET, type SpellingTable, WORD_EDGE } from './spellingFormat';
+import bundledTable from '@/assets/model/spelling.json';
+import bundledWords from '@/assets/model/words.json';
+import {
+  COST_SCALE,
+  groupOf,
+  NUMBER_OFFSET,
+  type SpellingTable,
+  WORD_EDGE,
+} from './spellingFormat';
 
-const table: SpellingTable = bundled;
+const table: SpellingTable = bundledTable;
+const wordGroups: Partial<Record<string, string>> = bundledWords;
 const ROOT = 0;
 
 const numberAt = (column: string, node: number) => column.charCodeAt(node) - NUMBER_OFFSET;
@@ -24,3 +32,6 @@ export function spellOn(context: number, letter: string): { context: number; cha
 }
 
 export const WORD_START = spellOn(ROOT, WORD_EDGE).context;
+
+export const isKnownWord = (word: string) =>
+  wordGroups[groupOf(word)]?.includes(WORD_EDGE + word + WORD_EDGE) ?? false;

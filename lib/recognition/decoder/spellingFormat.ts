@@ -14,6 +14,9 @@ export interface SpellingTable {
   fallbackCosts: string;
 }
 
+/** Words are listed in groups by their first letters, each group as one string. */
+export const groupOf = (word: string) => word.slice(0, 2);
+
 /** Stands before and after every word. */
 export const WORD_EDGE = ' ';
 

@@ -18,7 +18,7 @@ export interface Step {
 }
 
 /** Any letter at all: the network sometimes rules out the one that was written. */
-export const UNSEEN_LETTER: Guess = { symbol: ALPHABET.length, char: '\ufffd', chance: 0.001 };
+export const UNSEEN_LETTER: Guess = { symbol: ALPHABET.length, char: '\ufffd', chance: 0.002 };
 
 /** The network is too sure of digits in a new hand, so a digit's rivals are raised to this power. */
 const DIGIT_SOFTENING = 0.8;

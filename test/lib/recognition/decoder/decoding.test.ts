@@ -37,6 +37,10 @@ async function decode(line, lead = 0.6) {
 test.each([
   ['a clear reference', 'John 3:16', 'John 3:16'],
   ['a name with unclear letters', 'Ro{nm}a{un}s 8:28', 'Romans 8:28'],
+  ['a long name with a wrong letter', 'Feuteronomy 6:4', 'Deuteronomy 6:4'],
+  ['a long name with a missed letter', 'hilippians 4:13', 'Philippians 4:13'],
+  ['a short word that is one letter from a name', 'Bob 7:30', ''],
+  ['a word that ends in a name', 'harvest 4:10', ''],
   ['digits that look like letters', 'John {l1}{O0}:{S5}', 'John 10:5'],
   ['a gap within a number', 'John 3:1{ _}6', 'John 3:16'],
   ['no gap beside the words around it', 'see{_ }John 3:16{_ }now', 'John 3:16'],

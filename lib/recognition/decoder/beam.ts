@@ -63,7 +63,7 @@ type Beam<State> = [Node<State>, Path][];
 
 /** A reading is given up when it falls this far behind the best, or the best of its own beam. */
 const NEGLIGIBLE = 1e-5;
-const FAR_BEHIND = 1e-3;
+const FAR_BEHIND = 2e-4;
 const SPACE = ALPHABET.indexOf(' ');
 
 const weightOf = (path: Path) => path.resting + path.writing;
@@ -151,14 +151,22 @@ function prune<State>(beam: Beam<State>, width: number): Beam<State> {
   });
 }
 
-function transcribe(path: Path, total: number): Transcript {
+function transcribe(path: Path): Transcript {
   let text = '';
   const steps: number[] = [];
   for (let trail = path.trail; trail; trail = trail.before) {
     text = trail.text + text;
     while (steps.length < text.length) steps.push(trail.at);
   }
-  return { text, steps: steps.reverse(), share: weightOf(path) / total };
+  return { text, steps: steps.reverse(), share: weightOf(path) };
+}
+
+/** Scales shares to add up to 1, and puts the largest first. */
+export function rank(transcripts: Transcript[]): Transcript[] {
+  const total = transcripts.reduce((sum, { share }) => sum + share, 0);
+  return transcripts
+    .map((transcript) => ({ ...transcript, share: transcript.share / total }))
+    .sort((a, b) => b.share - a.share);
 }
 
 /** A CTC prefix beam search: the likeliest texts of some steps under a language, best first. */
@@ -176,9 +184,6 @@ export async function searchBeam<State>(
     beam = prune(advance(beam, step, edgesOf), width);
   }
   const guesses = [{ symbol: SPACE, char: ' ', chance: 1 }];
-  const complete = advance(beam, { at: Infinity, blank: 0, guesses }, edgesOf)
-    .filter(([node]) => !node.outlook)
-    .map(([, path]) => path);
-  const total = complete.reduce((sum, path) => sum + weightOf(path), 0);
-  return complete.map((path) => transcribe(path, total));
+  const ended = advance(beam, { at: Infinity, blank: 0, guesses }, edgesOf);
+  return rank(ended.filter(([node]) => !node.outlook).map(([, path]) => transcribe(path)));
 }

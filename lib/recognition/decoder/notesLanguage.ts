@@ -14,7 +14,13 @@ import { UNSEEN_LETTER } from './steps';
 
 /** `cited` sums up the references so far, so that readings which differ in them stay apart. */
 type InProse = { cited: string; prose: ProseState };
-type InReference = { cited: string; grammar: GrammarState; onward?: GrammarMove[] };
+type InReference = {
+  cited: string;
+  grammar: GrammarState;
+  /** A letter of the name so far was supplied or overlooked. */
+  isMended?: boolean;
+  onward?: GrammarMove[];
+};
 type NotesState = InProse | InReference;
 type NotesMove = Move<NotesState>;
 
@@ -29,19 +35,26 @@ const WEIGHT = {
   addedSpace: 0.01,
   /** A gap within a name or a number. */
   droppedSpace: 0.1,
+  /** Mending a short name, which might turn "Bob" into Job or "Dean" into Dan. */
+  shortMended: 0.2,
   /** A name with no number after it. */
   bareName: 0.02,
 };
 
+const LONGEST_SHORT_NAME = 5;
+
 const isInName = ({ citation }: GrammarState) => citation.key === '';
 
-function readOn(cited: string, from: GrammarMove[], char: string): NotesMove[] {
+function readOn(cited: string, from: GrammarMove[], char: string, isMended = false): NotesMove[] {
   const moves: NotesMove[] = [];
   for (const { state, weight } of from) {
     const grammar = readChar(state, char);
     if (!grammar) continue;
     const bonus = isInName(grammar) && kindOf(char) === 'letter' ? WEIGHT.nameLetter : 1;
-    moves.push({ state: { cited, grammar }, weight: weight * bonus });
+    moves.push({
+      state: { cited, grammar, isMended: isMended && isInName(grammar) },
+      weight: weight * bonus,
+    });
   }
   return moves;
 }
@@ -52,8 +65,8 @@ function supplyLetter(cited: string, from: GrammarMove[]): NotesMove[] {
     state.ordinal === undefined || !state.node
       ? []
       : [...state.node.children].map(([letter, node]) => ({
-          state: { cited, grammar: { ...state, node } },
-          weight,
+          state: { cited, grammar: { ...state, node }, isMended: true },
+          weight: weight * WEIGHT.nameLetter,
           instead: state.node?.depth === 0 ? letter.toUpperCase() : letter,
         }))
   );
@@ -95,20 +108,30 @@ function leaveReference(cited: string, from: GrammarMove[], char: string): Notes
   return isLetter ? afterAddedSpace(moves) : moves;
 }
 
+function onwardFrom({ grammar, isMended }: InReference): GrammarMove[] {
+  const isRisky = isMended && (grammar.node?.depth ?? 0) <= LONGEST_SHORT_NAME;
+  const [, ...beyond] = reachable(grammar, isRisky ? WEIGHT.shortMended : 1);
+  return [{ state: grammar, weight: 1 }, ...beyond];
+}
+
 function movesInReference(state: InReference, char: string) {
-  const { cited, grammar } = state;
-  state.onward ??= reachable(grammar);
+  const { cited, grammar, isMended } = state;
+  state.onward ??= onwardFrom(state);
   if (char === UNSEEN_LETTER.char) return supplyLetter(cited, state.onward);
-  const moves = readOn(cited, state.onward, char);
+  const moves = readOn(cited, state.onward, char, isMended);
   const kind = kindOf(char);
   if (kind === 'digit') return moves;
 
   if (kind === 'space' && (isInName(grammar) || grammar.node === null)) {
     // Only the part that the gap interrupts may go on, or one gap would count twice.
-    const interrupted = { cited, grammar, onward: state.onward.slice(0, 1) };
+    const interrupted = { cited, grammar, isMended, onward: state.onward.slice(0, 1) };
     moves.push({ state: interrupted, weight: WEIGHT.droppedSpace, instead: '' });
   }
-  const name = kind !== 'letter' && isInName(grammar) && grammar.node?.tokens[0];
+  if (kind === 'letter' && grammar.ordinal !== undefined) {
+    const overlooked = { cited, grammar, isMended: true };
+    moves.push({ state: overlooked, weight: UNSEEN_LETTER.chance, instead: '' });
+  }
+  const name = kind !== 'letter' && !isMended && isInName(grammar) && grammar.node?.tokens[0];
   if (name)
     moves.push({ state: { cited, prose: PROSE_START }, weight: name.weight * WEIGHT.bareName });
   return moves.concat(leaveReference(cited, state.onward, char));
@@ -123,7 +146,9 @@ export function notesLanguage(isVouchedFor: boolean): Language<NotesState> {
   return {
     start: { cited: '', prose: PROSE_START },
     keyOf: (state) =>
-      state.cited + ('prose' in state ? state.prose.context : stateKey(state.grammar)),
+      'prose' in state
+        ? state.cited + state.prose.context
+        : state.cited + stateKey(state.grammar) + (state.isMended ? '~' : ''),
     moves: (state, char) =>
       'prose' in state ? movesInProse(state, char, openings) : movesInReference(state, char),
     outlook: (state) => ('prose' in state ? undefined : (state.grammar.node?.heaviest ?? 1)),

@@ -2,7 +2,7 @@ import type { Pace } from '@/lib/pace';
 import { findMentions } from '@/lib/scripture/mentions';
 import { type PlaceReading, poolReadings, scaleReadings } from '@/lib/scripture/place';
 import type { InkMention } from '../reading';
-import { searchBeam, type Transcript } from './beam';
+import { rank, searchBeam, type Transcript } from './beam';
 import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { notesLanguage } from './notesLanguage';
 import { isDigit, loosen, type Step, settle } from './steps';
@@ -12,6 +12,7 @@ const BEAM_WIDTH = 16;
 const REACH = { before: 70, after: 8 };
 const FAINTEST_DIGIT = 0.005;
 const FAINTEST_TRANSCRIPT = 0.002;
+const UNCLOSED_BRACKET_WEIGHT = 0.1;
 const MAX_READINGS = 6;
 
 /** What the transcripts make of one stretch of ink, as the likeliest of them marks it out. */
@@ -23,6 +24,12 @@ interface Poll {
 
 const mayHoldDigit = ({ guesses }: Step) =>
   guesses.some((guess) => guess.chance > FAINTEST_DIGIT && isDigit(guess));
+
+/** A bracket looks much like a 1, and is best told from it by its partner. */
+const weighBrackets = (transcript: Transcript): Transcript =>
+  /\([^)]*$/.test(transcript.text)
+    ? { ...transcript, share: transcript.share * UNCLOSED_BRACKET_WEIGHT }
+    : transcript;
 
 function strokesOf(
   { text, steps }: Transcript,
@@ -54,13 +61,9 @@ export async function readMentions(
     isVouchedFor ||
     digitSteps.some((digit) => at > digit - REACH.before && at < digit + REACH.after);
   const focused = steps.map((step) => (mayBeInReference(step) ? loosen(step) : settle(step)));
+  const transcripts = await searchBeam(focused, notesLanguage(isVouchedFor), BEAM_WIDTH, pace);
   const polls: Poll[] = [];
-  for (const transcript of await searchBeam(
-    focused,
-    notesLanguage(isVouchedFor),
-    BEAM_WIDTH,
-    pace
-  )) {
+  for (const transcript of rank(transcripts.map(weighBrackets))) {
     if (!isVouchedFor && transcript.share < FAINTEST_TRANSCRIPT) break;
     await pace();
     const voted = new Set<Poll>();

@@ -21,7 +21,7 @@ export interface Step {
 export const UNSEEN_LETTER: Guess = { symbol: ALPHABET.length, char: '\ufffd', chance: 0.002 };
 
 /** The network is too sure of digits in a new hand, so a digit's rivals are raised to this power. */
-const DIGIT_SOFTENING = 0.8;
+const DIGIT_SOFTENING = 0.9;
 const FAINTEST = 1e-4;
 const MAX_GUESSES = 10;
 const STEPS_PER_SLICE = 32;
@@ -57,10 +57,10 @@ function readStep(scores: Float32Array, at: number): Step {
   return { at, blank: Math.max(blank, FAINTEST), guesses: guesses.slice(0, MAX_GUESSES) };
 }
 
-/** A step at which the network may have missed a letter, mistaken it or seen one too many. */
+/** A step at which the network may have missed a letter or mistaken it. */
 export const loosen = ({ at, blank, guesses }: Step): Step => ({
   at,
-  blank: guesses[0] && isDigit(guesses[0]) ? blank : Math.max(blank, UNSEEN_LETTER.chance),
+  blank,
   guesses: [...guesses, UNSEEN_LETTER].sort(likeliestFirst),
 });
 
@@ -76,7 +76,7 @@ export async function readSteps(scores: Float32Array, pace: Pace): Promise<Step[
   for (let at = 0; at * ALPHABET.length < scores.length; at++) {
     if (at % STEPS_PER_SLICE === 0) await pace();
     const step = readStep(scores, at);
-    if (step.guesses.length > 0 || steps.at(-1)?.guesses.length) steps.push(step);
+    if (step.guesses.length > 0 || steps.at(-1)?.guesses.length !== 0) steps.push(step);
   }
   return steps;
 }

@@ -21,6 +21,8 @@ const DESCRIBES_NOUN =
 const ARRANGES_MEETING =
   /\b((lunch|dinner|breakfast|brunch|coffee|tea|meet|meeting|mtg|call|chat|talk|appt|zoom) (with|w\/?)|(?<!\b(the|a|his|our|s|to) )call|phone|ring|meet|email|visit|pay|owe|pick up|drop off) ?$/;
 const ADDRESSES_PERSON = /\b(ask|tell|told|give|gave|send|sent|thank|uncle|pastor|mr|dr)\.? $/;
+/** What the 1 or 2 of an epistle of John may be misread as. */
+const NEARLY_ORDINAL = /(^|[^\d:] )[7lz] ?$/;
 const ROUND_TIME = /^(1[0-2]|\d):[1-5][05]($|-\d+:)/;
 
 export const pointsToScripture = (before: string) => POINTS_TO_SCRIPTURE.test(before);
@@ -92,6 +94,7 @@ export function judgeOpening(
   const mayBeTime = places.length === 1 && ROUND_TIME.test(citation.numbers);
   const evidence = { before, written, exists, hasVerse, mayBeTime };
   return Math.min(
+    book === 'JHN' && NEARLY_ORDINAL.test(before) ? DOUBTFUL : SURE,
     judgeAsPerson(evidence),
     EVERYDAY_WORDS.has(name) ? judgeEverydayWord(evidence) : SURE,
     COMMON_NOUNS.has(name) ? judgeCommonNoun(evidence) : SURE

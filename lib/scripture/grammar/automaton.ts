@@ -1,14 +1,7 @@
-import {
-  addDigit,
-  addJoint,
-  type Citation,
-  citeBook,
-  lastPlace,
-  openCitation,
-  weighPlace,
-} from './citation';
+import { addDigit, addJoint, type Citation, citeBook, lastPlace, openCitation } from './citation';
 import type { Trie } from './trie';
 import { type Token, vocabulary } from './vocabulary';
+import { weighPlace } from './weighPlace';
 
 /**
  * A place in the reference grammar, which reads one lower-case character at a time:

@@ -1,7 +1,8 @@
 import { chapterCount } from '../canon';
-import { mayExist, type Place } from '../place';
+import type { Place } from '../place';
 import type { BookSpelling } from './bookSpellings';
 import type { Joint } from './vocabulary';
+import { weighPlace } from './weighPlace';
 
 /** A reference, or a list of them under one book's name, as far as it has been read. */
 export interface Citation {
@@ -27,21 +28,7 @@ const MAX_ITEMS = 30;
 const TAKES_DIGIT = /(^|\D)(\d{1,2})?$/;
 const TAKES_COLON = /^\d+$|-\d+$/;
 const TAKES_DASH = /^[\d:]+$/;
-const COUNT_OR_TIME = /^(\d+|(1[0-2]|\d):[1-5][05])$/;
 const WHOLE_ITEM = /^(\d+)(?::(\d+))?(?:-(\d+)(?::(\d+))?)?$/;
-
-/** How often each kind of item is written, where a single verse weighs 1. */
-const WEIGHT = {
-  /** High enough that clear ink is never mended into a passage that exists. */
-  outsideCanon: 0.05,
-  chapter: 0.3,
-  furtherChapter: 0.15,
-  /** "Jan 9:52". */
-  oddLabel: 0.005,
-};
-/** A range twice as long as this is written half as often, and so on up to a point. */
-const USUAL_SPAN = { chapters: 2, verses: 8 };
-const MOST_STRETCH = 8;
 
 export const openCitation = (key: string, fields: Partial<Citation> = {}): Citation => ({
   spelling: null,
@@ -90,22 +77,6 @@ export function lastPlace(citation: Citation): Place | null {
   return verseStart === null
     ? { book, chapter, verseStart, chapterEnd: to, verseEnd: null }
     : { book, chapter, verseStart, chapterEnd: null, verseEnd: to };
-}
-
-/** How likely people are to write this as a citation's last item. */
-export function weighPlace(place: Place, { earlier, isLabel, numbers }: Citation): number {
-  if (isLabel && !COUNT_OR_TIME.test(numbers)) return WEIGHT.oddLabel;
-  const { chapter, verseStart, chapterEnd, verseEnd } = place;
-  const chapters = (chapterEnd ?? 0) - (chapter ?? 0);
-  const verses = (verseEnd ?? 0) - (verseStart ?? 0);
-  let weight = verseStart === null ? WEIGHT.chapter : 1;
-  if (chapterEnd !== null || (verseStart === null && earlier.length > 0)) {
-    weight *= WEIGHT.furtherChapter;
-  }
-  const stretch = chapterEnd === null ? verses / USUAL_SPAN.verses : chapters / USUAL_SPAN.chapters;
-  const endsAtStart = stretch === 0 && numbers.includes('-');
-  if (endsAtStart || !mayExist(place)) return weight * WEIGHT.outsideCanon;
-  return weight / Math.max(1, Math.min(stretch, MOST_STRETCH));
 }
 
 function endsInChapter({ spelling, earlier, numbers, countsVerses }: Citation) {

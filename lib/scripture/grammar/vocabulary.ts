@@ -73,6 +73,9 @@ const openings = (): Entries => [
   ...spell(combine(CHAPTER_WORDS, SPACE_OR_NOT), 0.03, { kind: 'chapterWord' }),
 ];
 
+/** The empty label lets a time of day follow any word. */
+const labels = () => spell(['', ...COUNT_LABELS, ...TIME_LABELS], 2, { kind: 'label' });
+
 const USAGE_WEIGHT = { usual: 1, rare: 0.03, misspelled: 0.003 };
 
 const books = (): Entries =>
@@ -92,7 +95,7 @@ const bridges = (): Entries => [
 
 const verseParts = (): Entries => [
   ...spell([''], 1, { kind: 'noPart' }),
-  ...spell(['a', 'b', 'ff', 'ff.', ' ff', ' ff.'], 0.03, { kind: 'versePart' }),
+  ...spell(['a', 'b', 'ff', 'ff.', ' ff', ' ff.'], 0.1, { kind: 'versePart' }),
   ...spell(['c', 'f', 'f.'], 0.005, { kind: 'versePart' }),
 ];
 
@@ -127,7 +130,7 @@ let built: Vocabulary | undefined;
 export function vocabulary(): Vocabulary {
   built ??= {
     opening: new Trie(openings()),
-    label: new Trie(spell([...COUNT_LABELS, ...TIME_LABELS], 1, { kind: 'label' })),
+    label: new Trie(labels()),
     book: new Trie(books()),
     bridge: new Trie(bridges()),
     versePart: new Trie(verseParts()),

@@ -93,6 +93,8 @@ expectChips(
   Rom 8:28 and 1 Peter → Romans 8:28
   it is 1 John 3:16 → 1 John 3:16
   1. John 3:16 → John 3:16
+  l John 3:16 → ?John 3:16
+  Mt 5:3/John 3:16 → Matthew 5:3 | John 3:16
   Day 1 John 3:16 → ?1 John 3:16
   Week 2 John 15:5 → John 15:5
 `

@@ -91,6 +91,8 @@ test('after random use, the screen, the database and a backup show the same ink'
     reload: 2,
   };
 
+  // A stray tap on a chip or the selection's bar opens a sheet.
+  await page.addLocatorHandler(page.getByRole('dialog'), () => page.keyboard.press('Escape'));
   await page.goto('/');
   await newNote(page);
   for (let done = 0; done < ACTIONS; done++) {

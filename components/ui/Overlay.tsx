@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useId } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
@@ -50,7 +50,8 @@ export function Overlay({ label, onClose, bare, visible = true, onGone, children
   return (
     <Modal
       aria-label={label}
-      aria-hidden={covered}
+      // Tablets hide a covered modal themselves, and would hide its child with it.
+      aria-hidden={covered && Platform.OS === 'web'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

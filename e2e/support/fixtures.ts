@@ -5,7 +5,7 @@ import { handOn } from './hand';
 export const test = base.extend({
   page: async ({ page }, run) => {
     const thrown = [];
-    page.on('pageerror', (error) => thrown.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => thrown.push(error.stack || String(error)));
     await run(page);
     expect(thrown).toEqual([]);
   },

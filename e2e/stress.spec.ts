@@ -74,8 +74,8 @@ test('after random use, the screen, the database and a backup show the same ink'
     disk: () => setDiskFull(page, chance(0.5)),
     network: () => context.setOffline(chance(0.5)),
     reopen: () =>
-      button(page, 'Back')
-        .click()
+      setDiskFull(page, false)
+        .then(() => button(page, 'Back').click())
         .then(() => button(page, /^Untitled/).click()),
     reload: () => recover().then(() => page.reload()),
   };
@@ -102,6 +102,7 @@ test('after random use, the screen, the database and a backup show the same ink'
       .waitFor();
     await actions[weighted(weights)]();
   }
+  await button(page, 'Pen').click();
   await recover();
   let shown = [];
   await expect(async () => {
@@ -111,6 +112,7 @@ test('after random use, the screen, the database and a backup show the same ink'
   }).toPass({ intervals: [1500] });
   expect(Math.max(...shown) - Math.min(...shown)).toBeGreaterThan(3 * PIXELS_OF_ROUNDING);
 
+  await page.removeLocatorHandler(page.getByRole('dialog'));
   await page.reload();
   await expectSameInk(page, shown);
 

@@ -1,4 +1,5 @@
 import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { RenameSheet } from '@/components/library/RenameSheet';
 import { TagSheet } from '@/components/library/TagSheet';
 import { passageSchema } from '@/contract/passage';
@@ -72,6 +73,7 @@ describe('Rename', () => {
 
     press('Close');
     press('Discard');
+    fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'dismiss');
     expect(onClose).toHaveBeenCalled();
   });
 });

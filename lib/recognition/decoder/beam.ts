@@ -1,6 +1,7 @@
 import type { Pace } from '@/lib/pace';
 import { ALPHABET, BLANK } from '../alphabet';
 import { type Step, UNSEEN_LETTER } from './steps';
+import { rank, type Trail, type Transcript, transcribe } from './transcript';
 
 export interface Move<State> {
   state: State;
@@ -23,22 +24,8 @@ export interface Language<State> {
   outlook?(state: State): number | undefined;
 }
 
-export interface Transcript {
-  text: string;
-  /** The step at which each character was seen. */
-  steps: number[];
-  /** Its part of all the readings' weight. */
-  share: number;
-}
-
-/** The text so far, from its end backwards. */
-interface Trail {
-  text: string;
-  at: number;
-  before: Trail | null;
-}
-
-interface Path {
+interface Path<State> {
+  node: Node<State>;
   /** The weight of the alignments that end in a blank, and in the last character. */
   resting: number;
   writing: number;
@@ -59,16 +46,17 @@ interface Edge<State> {
   to: Node<State>;
 }
 
-type Beam<State> = [Node<State>, Path][];
+/** A reading is given up when it falls this far behind the best. */
+const NEGLIGIBLE = 1e-4;
+const FINAL_SPACE: Step = {
+  at: Infinity,
+  blank: 0,
+  guesses: [{ symbol: ALPHABET.indexOf(' '), char: ' ', chance: 1 }],
+};
 
-/** A reading is given up when it falls this far behind the best, or the best of its own beam. */
-const NEGLIGIBLE = 1e-5;
-const FAR_BEHIND = 2e-4;
-const SPACE = ALPHABET.indexOf(' ');
+const weightOf = (path: Path<unknown>) => path.resting + path.writing;
 
-const weightOf = (path: Path) => path.resting + path.writing;
-
-const promiseOf = ([node, path]: Beam<unknown>[number]) => weightOf(path) * (node.outlook ?? 1);
+const promiseOf = (path: Path<unknown>) => weightOf(path) * (path.node.outlook ?? 1);
 
 function extend(before: Trail | null, char: string, at: number, move: Move<unknown>) {
   const text = move.instead ?? char;
@@ -97,16 +85,17 @@ function edgeFinder<State>(language: Language<State>) {
 
 /** Carries a beam, best first, over one step. Weights are kept relative to the best. */
 function advance<State>(
-  beam: Beam<State>,
+  beam: Path<State>[],
   { at, blank, guesses }: Step,
-  edgesOf: (from: Node<State>, symbol: number) => Edge<State>[]
-): Beam<State> {
-  const next = new Map<Node<State>, Path>();
+  edgesOf: (from: Node<State>, symbol: number) => Edge<State>[],
+  negligible: number
+): Path<State>[] {
+  const next = new Map<Node<State>, Path<State>>();
   const add = (node: Node<State>, resting: number, writing: number, trail: Trail | null) => {
     const trailWeight = resting + writing;
     const path = next.get(node);
     if (!path) {
-      next.set(node, { resting, writing, trail, trailWeight });
+      if (trailWeight > 0) next.set(node, { node, resting, writing, trail, trailWeight });
       return;
     }
     path.resting += resting;
@@ -116,57 +105,35 @@ function advance<State>(
     path.trailWeight = trailWeight;
   };
 
-  const scale = 1 / weightOf(beam[0][1]);
-  for (const [node, path] of beam) {
-    const weight = weightOf(path) * scale;
+  const scale = 1 / promiseOf(beam[0]);
+  for (const { node, resting, writing, trail } of beam) {
+    const weight = (resting + writing) * scale;
     let held = 0;
     for (const { symbol, char, chance } of guesses) {
-      if (weight * chance < NEGLIGIBLE) break;
+      if (weight * chance < negligible) break;
       const isRepeat = symbol === node.lastSymbol;
-      if (isRepeat) held = path.writing * scale * chance;
-      const fresh = (isRepeat ? path.resting * scale : weight) * chance;
-      if (fresh < NEGLIGIBLE) continue;
+      if (isRepeat) held = writing * scale * chance;
+      const fresh = (isRepeat ? resting * scale : weight) * chance;
+      if (fresh < negligible) continue;
       for (const { to, move } of edgesOf(node, symbol)) {
         const reached = fresh * move.weight;
-        if (reached * (to.outlook ?? 1) < NEGLIGIBLE) continue;
-        add(to, 0, reached, extend(path.trail, char, at, move));
+        if (reached * (to.outlook ?? 1) < negligible) continue;
+        add(to, 0, reached, extend(trail, char, at, move));
       }
     }
-    add(node, weight * blank, held, path.trail);
+    add(node, weight * blank, held, trail);
   }
-  return [...next]
-    .filter(([, path]) => weightOf(path) > 0)
-    .sort((a, b) => promiseOf(b) - promiseOf(a));
+  return [...next.values()];
 }
 
-function prune<State>(beam: Beam<State>, width: number): Beam<State> {
-  const least = weightOf(beam[0][1]) * NEGLIGIBLE;
-  const whole = { room: width, floor: 0 };
-  const partial = { room: width, floor: 0 };
-  return beam.filter((entry) => {
-    const group = entry[0].outlook ? partial : whole;
-    const promise = promiseOf(entry);
-    group.floor ||= Math.max(least, promise * FAR_BEHIND);
-    return (promise > group.floor || entry === beam[0]) && group.room-- > 0;
-  });
-}
-
-function transcribe(path: Path): Transcript {
-  let text = '';
-  const steps: number[] = [];
-  for (let trail = path.trail; trail; trail = trail.before) {
-    text = trail.text + text;
-    while (steps.length < text.length) steps.push(trail.at);
-  }
-  return { text, steps: steps.reverse(), share: weightOf(path) };
-}
-
-/** Scales shares to add up to 1, and puts the largest first. */
-export function rank(transcripts: Transcript[]): Transcript[] {
-  const total = transcripts.reduce((sum, { share }) => sum + share, 0);
-  return transcripts
-    .map((transcript) => ({ ...transcript, share: transcript.share / total }))
-    .sort((a, b) => b.share - a.share);
+function keepBest<State>(paths: Path<State>[], width: number): Path<State>[] {
+  const least = Math.max(...paths.map(promiseOf)) * NEGLIGIBLE;
+  let whole = 0;
+  let partial = 0;
+  return paths
+    .filter((path) => promiseOf(path) >= least)
+    .sort((a, b) => promiseOf(b) - promiseOf(a))
+    .filter(({ node }) => (node.outlook ? ++partial : ++whole) <= width);
 }
 
 /** A CTC prefix beam search: the likeliest texts of some steps under a language, best first. */
@@ -178,12 +145,11 @@ export async function searchBeam<State>(
 ): Promise<Transcript[]> {
   const edgesOf = edgeFinder(language);
   const start = { state: language.start, lastSymbol: BLANK, edges: [] };
-  let beam: Beam<State> = [[start, { resting: 1, writing: 0, trail: null, trailWeight: 1 }]];
+  let beam: Path<State>[] = [{ node: start, resting: 1, writing: 0, trail: null, trailWeight: 1 }];
   for (const step of steps) {
     await pace();
-    beam = prune(advance(beam, step, edgesOf), width);
+    beam = keepBest(advance(beam, step, edgesOf, NEGLIGIBLE), width);
   }
-  const guesses = [{ symbol: SPACE, char: ' ', chance: 1 }];
-  const ended = advance(beam, { at: Infinity, blank: 0, guesses }, edgesOf);
-  return rank(ended.filter(([node]) => !node.outlook).map(([, path]) => transcribe(path)));
+  const ended = advance(beam, FINAL_SPACE, edgesOf, 0).filter(({ node }) => !node.outlook);
+  return rank(ended.map((path) => transcribe(path.trail, weightOf(path))));
 }

@@ -2,13 +2,14 @@ import type { Pace } from '@/lib/pace';
 import { findMentions } from '@/lib/scripture/mentions';
 import { type PlaceReading, poolReadings, scaleReadings } from '@/lib/scripture/place';
 import type { InkMention } from '../reading';
-import { rank, searchBeam, type Transcript } from './beam';
+import { searchBeam } from './beam';
 import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { notesLanguage } from './notesLanguage';
 import { isDigit, loosen, type Step, settle } from './steps';
+import { rank, type Transcript } from './transcript';
 
 const BEAM_WIDTH = 16;
-/** How many steps from a digit a reference may reach. Elsewhere only the best guess is followed. */
+/** How many steps from a digit a reference may reach. */
 const REACH = { before: 70, after: 8 };
 const FAINTEST_DIGIT = 0.005;
 const FAINTEST_TRANSCRIPT = 0.002;
@@ -24,6 +25,13 @@ interface Poll {
 
 const mayHoldDigit = ({ guesses }: Step) =>
   guesses.some((guess) => guess.chance > FAINTEST_DIGIT && isDigit(guess));
+
+/** Searches hardest where a book's name may stand, and not at all far from every digit. */
+function focus(step: Step, digitSteps: number[]): Step {
+  const isWithin = (from: number, to: number) => digitSteps.some((at) => at >= from && at <= to);
+  if (isWithin(step.at + 1, step.at + REACH.before)) return loosen(step);
+  return isWithin(step.at - REACH.after, step.at) ? step : settle(step);
+}
 
 /** A bracket looks much like a 1, and is best told from it by its partner. */
 const weighBrackets = (transcript: Transcript): Transcript =>
@@ -57,10 +65,7 @@ export async function readMentions(
 ): Promise<InkMention[]> {
   const digitSteps = steps.filter(mayHoldDigit).map(({ at }) => at);
   if (digitSteps.length === 0 && !isVouchedFor) return [];
-  const mayBeInReference = ({ at }: Step) =>
-    isVouchedFor ||
-    digitSteps.some((digit) => at > digit - REACH.before && at < digit + REACH.after);
-  const focused = steps.map((step) => (mayBeInReference(step) ? loosen(step) : settle(step)));
+  const focused = steps.map((step) => (isVouchedFor ? loosen(step) : focus(step, digitSteps)));
   const transcripts = await searchBeam(focused, notesLanguage(isVouchedFor), BEAM_WIDTH, pace);
   const polls: Poll[] = [];
   for (const transcript of rank(transcripts.map(weighBrackets))) {

@@ -1,10 +1,11 @@
 import type { Pace } from '@/lib/pace';
 import type { WordReading } from '../reading';
-import { type Language, searchBeam, type Transcript } from './beam';
+import { type Language, searchBeam } from './beam';
 import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
 import { PROSE_START, type ProseState, proseMove } from './prose';
 import { isKnownWord } from './spelling';
 import type { Step } from './steps';
+import type { Transcript } from './transcript';
 
 const BEAM_WIDTH = 16;
 const UNKNOWN_WORD_WEIGHT = 0.05;

@@ -14,8 +14,8 @@ export interface SpellingTable {
   fallbackCosts: string;
 }
 
-/** Words are listed in groups by their first letters, each group as one string. */
-export const groupOf = (word: string) => word.slice(0, 2);
+/** Words are listed in groups by first letter and length, each group as one string. */
+export const groupOf = (word: string) => word.slice(0, 1) + word.length;
 
 /** Stands before and after every word. */
 export const WORD_EDGE = ' ';

@@ -9,7 +9,7 @@ const caseSchema = z
   .object({
     id: z.union([z.string(), z.number()], { error: 'Expected a string or a number' }),
     strokes: z.array(z.array(point)).max(50_000).nullish(),
-    text: z.string().max(100_000).nullish(),
+    text: z.string().max(20_000).nullish(),
   })
   .refine(({ strokes, text }) => strokes || typeof text === 'string', {
     error: 'Expected "strokes" or "text"',

@@ -16,7 +16,7 @@ import type { InkRecognizer } from './InkRecognizer';
 import { scoreLine } from './scoreLine';
 
 /** Raise it with any change to the model, the layout or the decoder, so that pages are read again. */
-const VERSION = '1';
+const VERSION = '2';
 
 export function createInkRecognizer(network: InkNetwork): InkRecognizer {
   async function readLine(traces: readonly Trace[], pace: Pace, isVouchedFor = false) {

@@ -1,23 +1,5 @@
 import { createInstance } from 'i18next';
-import app from './en/app.json';
-import cleanup from './en/cleanup.json';
-import editor from './en/editor.json';
-import exporting from './en/exports.json';
-import library from './en/library.json';
-import references from './en/references.json';
-import search from './en/search.json';
-import sync from './en/sync.json';
-
-const en = {
-  ...app,
-  ...cleanup,
-  ...editor,
-  ...exporting,
-  ...library,
-  ...references,
-  ...search,
-  ...sync,
-};
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

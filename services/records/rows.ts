@@ -16,12 +16,6 @@ const FIELDS = [
 /** Selecting these from `records` gives `SyncRecord` rows. */
 export const RECORD_COLUMNS = FIELDS.join(', ');
 
-/** Ends an INSERT into `records`, so that it replaces the stored versions. */
-export const REPLACE_VERSION = `ON CONFLICT (id) DO UPDATE SET
-  generation = excluded.generation, updatedAt = excluded.updatedAt, rev = excluded.rev,
-  deletedAt = excluded.deletedAt, inkSeen = excluded.inkSeen, body = excluded.body,
-  dirty = excluded.dirty`;
-
 export async function getRecords(sql: Sql, ids: readonly string[]) {
   const rows = await sql.all<SyncRecord>(
     `SELECT ${RECORD_COLUMNS} FROM records WHERE id IN (SELECT value FROM json_each(?))`,
@@ -35,7 +29,10 @@ export function putRecords(sql: Sql, records: readonly SyncRecord[], state: 'dir
   return sql.run(
     `INSERT INTO records (dirty, ${RECORD_COLUMNS})
      SELECT ?, ${FIELDS.map((_, i) => `value ->> ${i}`).join(', ')} FROM json_each(?) WHERE true
-     ${REPLACE_VERSION}`,
+     ON CONFLICT (id) DO UPDATE SET
+       generation = excluded.generation, updatedAt = excluded.updatedAt, rev = excluded.rev,
+       deletedAt = excluded.deletedAt, inkSeen = excluded.inkSeen, body = excluded.body,
+       dirty = excluded.dirty`,
     [
       state === 'dirty' ? 1 : 0,
       JSON.stringify(records.map((record) => FIELDS.map((field) => record[field]))),

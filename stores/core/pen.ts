@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Pace } from '@/lib/pace';
 
 /** How long after a lift the writer is taken to have paused. */
-export const PEN_REST_MS = 1500;
+const PEN_REST_MS = 1500;
 
 /** Background work gives the thread back after this long, well within a 120 Hz frame. */
 const SLICE_MS = 5;

@@ -6,7 +6,7 @@ import { DAY, inkBody } from './samples';
 const CUT = new Error('The connection was cut');
 
 /** Tablets of one account on a fake server, with a clock that only the test moves. */
-export function createHousehold() {
+function createHousehold() {
   let time = Date.UTC(2027, 0, 1, 10);
   const server = createFakeServer(() => time);
 

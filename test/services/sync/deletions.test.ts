@@ -68,6 +68,21 @@ test('half a pull drops no body, since the ink that revives the note may be stil
   expect(await a.inkOf(noteId)).toEqual(['first']);
 });
 
+test('half a pull revives nothing, since a deletion that saw the ink may be still to come', async () => {
+  const { a, b, server, noteId, pageId } = await sharedNote();
+  await a.library.notes.delete(noteId);
+  await a.syncNow();
+  await b.write(pageId, 'seen by the later deletion');
+  await b.syncNow();
+  await b.library.notes.delete(noteId);
+  await b.syncNow();
+
+  server.faults.pageSize = 1;
+  await a.syncUntilFirst('down');
+  expect(await a.notebook.note(noteId)).toBeNull();
+  expect(a.unsent()).toEqual([]);
+});
+
 test('a deletion is sent only after the ink that it counted', async () => {
   const { a, b, server, noteId, pageId, passPurge } = await sharedNote();
   await b.write(pageId, 'unseen');

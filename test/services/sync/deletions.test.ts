@@ -73,7 +73,7 @@ test('half a pull revives nothing, since a deletion that saw the ink may be stil
   await a.library.notes.delete(noteId);
   await a.syncNow();
   await b.write(pageId, 'seen by the later deletion');
-  await b.syncNow();
+  await b.library.notes.rename(noteId, 'So that its deletion is stamped later');
   await b.library.notes.delete(noteId);
   await b.syncNow();
 

@@ -48,6 +48,8 @@ interface Edge<State> {
 
 /** A reading is given up when it falls this far behind the best. */
 const NEGLIGIBLE = 1e-4;
+/** The best may be a name that comes to nothing, so whole readings this near their own best stay. */
+const CLOSE_BEHIND = 0.02;
 const FINAL_SPACE: Step = {
   at: Infinity,
   blank: 0,
@@ -57,6 +59,9 @@ const FINAL_SPACE: Step = {
 const weightOf = (path: Path<unknown>) => path.resting + path.writing;
 
 const promiseOf = (path: Path<unknown>) => weightOf(path) * (path.node.outlook ?? 1);
+
+const bestWhole = (paths: Path<unknown>[]) =>
+  paths.reduce((best, path) => (path.node.outlook ? best : Math.max(best, weightOf(path))), 0);
 
 function extend(before: Trail | null, char: string, at: number, move: Move<unknown>) {
   const text = move.instead ?? char;
@@ -106,18 +111,20 @@ function advance<State>(
   };
 
   const scale = 1 / promiseOf(beam[0]);
+  const sheltered = bestWhole(beam) * scale * CLOSE_BEHIND;
   for (const { node, resting, writing, trail } of beam) {
     const weight = (resting + writing) * scale;
+    const least = !node.outlook && weight >= sheltered ? negligible * weight : negligible;
     let held = 0;
     for (const { symbol, char, chance } of guesses) {
-      if (weight * chance < negligible) break;
+      if (weight * chance < least) break;
       const isRepeat = symbol === node.lastSymbol;
       if (isRepeat) held = writing * scale * chance;
       const fresh = (isRepeat ? resting * scale : weight) * chance;
-      if (fresh < negligible) continue;
+      if (fresh < least) continue;
       for (const { to, move } of edgesOf(node, symbol)) {
         const reached = fresh * move.weight;
-        if (reached * (to.outlook ?? 1) < negligible) continue;
+        if (reached * (to.outlook ?? 1) < least) continue;
         add(to, 0, reached, extend(trail, char, at, move));
       }
     }
@@ -128,10 +135,11 @@ function advance<State>(
 
 function keepBest<State>(paths: Path<State>[], width: number): Path<State>[] {
   const least = Math.max(...paths.map(promiseOf)) * NEGLIGIBLE;
+  const leastWhole = Math.min(least, bestWhole(paths) * CLOSE_BEHIND);
   let whole = 0;
   let partial = 0;
   return paths
-    .filter((path) => promiseOf(path) >= least)
+    .filter((path) => promiseOf(path) >= (path.node.outlook ? least : leastWhole))
     .sort((a, b) => promiseOf(b) - promiseOf(a))
     .filter(({ node }) => (node.outlook ? ++partial : ++whole) <= width);
 }

@@ -99,9 +99,9 @@ function leaveReference(cited: string, from: GrammarMove[], char: string): Notes
     const ending = finish(state);
     if (!ending) continue;
     const prose = proseMove({ ...PROSE_START, last: isLetter ? 'space' : 'digit' }, char);
-    const { isLabel, key } = state.citation;
+    const { label, key } = state.citation;
     moves.push({
-      state: { cited: isLabel ? cited : `${cited}${key}|`, prose: prose.state },
+      state: { cited: label ? cited : `${cited}${key}|`, prose: prose.state },
       weight: weight * ending.weight * prose.weight,
     });
   }

@@ -14,6 +14,8 @@ export const PROSE_START: ProseState = { last: 'space', context: WORD_START };
 
 /** The network has learned some spelling of its own, so the table only gets part of a say. */
 const SPELLING_SAY = 0.4;
+/** People misspell, so no letter is rarer than this anywhere. */
+const SLIP_CHANCE = 1e-6;
 /** Offsets the cost of each letter, which would otherwise favour dropping letters. */
 const LETTER_BONUS = 3;
 const RARE_MARK_WEIGHT = 0.3;
@@ -27,6 +29,8 @@ const FOLLOWING: Record<Kind, Record<Kind, number>> = {
   mark: { space: 1, letter: 0.4, digit: 0.3, mark: 0.15 },
 };
 
+const sayOf = (chance: number) => Math.max(chance, SLIP_CHANCE) ** SPELLING_SAY;
+
 export function kindOf(char: string): Kind {
   if (char >= 'a' && char <= 'z') return 'letter';
   if (char >= '0' && char <= '9') return 'digit';
@@ -39,10 +43,10 @@ export function proseMove({ last, context }: ProseState, char: string): Move<Pro
   let weight = FOLLOWING[last][kind];
   if (kind === 'letter') {
     const spelled = spellOn(context, char);
-    weight *= LETTER_BONUS * spelled.chance ** SPELLING_SAY;
+    weight *= LETTER_BONUS * sayOf(spelled.chance);
     return { state: { last: kind, context: spelled.context }, weight };
   }
-  if (last === 'letter') weight *= spellOn(context, WORD_EDGE).chance ** SPELLING_SAY;
+  if (last === 'letter') weight *= sayOf(spellOn(context, WORD_EDGE).chance);
   if (kind === 'mark' && !COMMON_MARKS.includes(char)) weight *= RARE_MARK_WEIGHT;
   return { state: { last: kind, context: WORD_START }, weight };
 }

@@ -8,7 +8,7 @@ import { notesLanguage } from './notesLanguage';
 import { isDigit, loosen, type Step, settle } from './steps';
 import { rank, type Transcript } from './transcript';
 
-const BEAM_WIDTH = 16;
+const BEAM_WIDTH = 40;
 /** How many steps from a digit a reference may reach. */
 const REACH = { before: 70, after: 8 };
 const FAINTEST_DIGIT = 0.005;

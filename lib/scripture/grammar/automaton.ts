@@ -58,7 +58,10 @@ function passToken(citation: Citation, token: Token): GrammarMove | null {
     case 'ordinal':
       return to({ citation, node: vocabulary().book, ordinal: token.ordinal });
     case 'label':
-      return to({ citation: openCitation('#', { isLabel: true }), node: vocabulary().bridge });
+      return to({
+        citation: openCitation(token.label, { label: token.label }),
+        node: vocabulary().bridge,
+      });
     case 'verseWord':
       return to({ citation: openCitation('v', { countsVerses: true }), node: null });
     case 'chapterWord':

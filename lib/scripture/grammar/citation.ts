@@ -1,6 +1,7 @@
 import { chapterCount } from '../canon';
 import type { Place } from '../place';
 import type { BookSpelling } from './bookSpellings';
+import type { Label } from './labels';
 import type { Joint } from './vocabulary';
 import { weighPlace } from './weighPlace';
 
@@ -8,8 +9,8 @@ import { weighPlace } from './weighPlace';
 export interface Citation {
   /** Null when the book is left out, as in "v. 12". */
   spelling: BookSpelling | null;
-  /** It follows a word such as "Room", so it only looks like a reference. */
-  isLabel: boolean;
+  /** Set after a word such as "Room", where it only looks like a reference. */
+  label: Label | null;
   /** The finished items of the list. */
   earlier: readonly Place[];
   /** The last item's numbers in plain form, such as "3:16-". */
@@ -32,7 +33,7 @@ const WHOLE_ITEM = /^(\d+)(?::(\d+))?(?:-(\d+)(?::(\d+))?)?$/;
 
 export const openCitation = (key: string, fields: Partial<Citation> = {}): Citation => ({
   spelling: null,
-  isLabel: false,
+  label: null,
   earlier: [],
   numbers: '',
   countsVerses: false,

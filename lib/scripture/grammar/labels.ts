@@ -1,3 +1,5 @@
+export type Label = 'count' | 'time';
+
 /** Words that usually come before a count. */
 export const COUNT_LABELS =
   `january jan february feb march mar april apr may june jun july jul august

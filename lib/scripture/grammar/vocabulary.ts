@@ -1,6 +1,6 @@
 import { BOOK_CODES } from '@/contract/passage';
 import { type BookSpelling, spellingsOf } from './bookSpellings';
-import { COUNT_LABELS, TIME_LABELS } from './labels';
+import { COUNT_LABELS, type Label, TIME_LABELS } from './labels';
 import { Trie, type TrieEntry } from './trie';
 
 /** What stands between two numbers. */
@@ -17,7 +17,8 @@ export interface Joint {
 type Meaning =
   | { kind: 'ordinal'; ordinal: string }
   | { kind: 'book'; spelling: BookSpelling }
-  | { kind: 'verseWord' | 'chapterWord' | 'label' | 'verseBridge' | 'versePart' | 'noPart' }
+  | { kind: 'verseWord' | 'chapterWord' | 'verseBridge' | 'versePart' | 'noPart' }
+  | { kind: 'label'; label: Label }
   | { kind: 'bridge'; needsVerse?: boolean }
   | { kind: 'joint'; joint: Joint };
 
@@ -74,7 +75,10 @@ const openings = (): Entries => [
 ];
 
 /** The empty label lets a time of day follow any word. */
-const labels = () => spell(['', ...COUNT_LABELS, ...TIME_LABELS], 2, { kind: 'label' });
+const labels = (): Entries => [
+  ...spell(COUNT_LABELS, 2, { kind: 'label', label: 'count' }),
+  ...spell(['', ...TIME_LABELS], 2, { kind: 'label', label: 'time' }),
+];
 
 const USAGE_WEIGHT = { usual: 1, rare: 0.03, misspelled: 0.003 };
 

@@ -1,6 +1,7 @@
 import { mayExist, type Place } from '../place';
+import type { Label } from './labels';
 
-const COUNT_OR_TIME = /^(\d+|(1[0-2]|\d):[1-5][05])$/;
+const AFTER_LABEL = { count: /^\d+$/, time: /^(\d+|(1[0-2]|\d):[1-5][05])$/ };
 const NINETY_OR_MORE = /9\d|\d{3}/;
 
 /** How often each kind of item is written, where a single verse weighs 1. */
@@ -20,13 +21,13 @@ const MOST_STRETCH = 8;
 
 interface Listing {
   earlier: readonly Place[];
-  isLabel: boolean;
+  label: Label | null;
   numbers: string;
 }
 
 /** How likely people are to write this as a citation's last item. */
-export function weighPlace(place: Place, { earlier, isLabel, numbers }: Listing): number {
-  if (isLabel && !COUNT_OR_TIME.test(numbers)) return WEIGHT.oddLabel;
+export function weighPlace(place: Place, { earlier, label, numbers }: Listing): number {
+  if (label && !AFTER_LABEL[label].test(numbers)) return WEIGHT.oddLabel;
   const { chapter, verseStart, chapterEnd, verseEnd } = place;
   const chapters = (chapterEnd ?? 0) - (chapter ?? 0);
   const verses = (verseEnd ?? 0) - (verseStart ?? 0);

@@ -65,6 +65,20 @@ test.each([0.999, 0.95, 0.7])(
   }
 );
 
+test('no words around a clear reference can cost it its chip', async () => {
+  const stem = fc.constantFrom('', 'week', 'thess', 'romans', 'chapter', 'september');
+  const word = fc
+    .tuple(stem, fc.stringMatching(/^[cdeghkoqtx]{1,4}$/))
+    .map((parts) => parts.join(''));
+  await fc.assert(
+    fc.asyncProperty(word, word, word, async (before, next, last) => {
+      const { references } = await decode(`${before} James 2:20 ${next} ${last}`);
+      expect(describeChips(references)).toBe('James 2:20');
+    }),
+    { seed: 11, examples: [['see', 'next', 'weekc']] }
+  );
+});
+
 test('an unclear digit offers both readings', async () => {
   const [{ candidates }] = (await decode('John 3:1{68}')).references;
   expect(candidates.map(formatPassage).slice(0, 2)).toEqual(['John 3:16', 'John 3:18']);

@@ -50,7 +50,8 @@ const useStyles = themedStyles((colors) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   choice: {
     flexGrow: 1,
-    flexBasis: '20%',
+    minWidth: '22%',
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.md,

@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { button } from './support/hand';
 
 /** Set `SCREENSHOTS` to a folder to tour every window in both themes, and keep a picture of each stop. */
-const { SCREENSHOTS } = process.env;
+const SCREENSHOTS = process.env.SCREENSHOTS;
 const LOOKS = SCREENSHOTS
   ? Object.keys(WINDOWS).flatMap((window) => ['light', 'dark'].map((theme) => [window, theme]))
   : [

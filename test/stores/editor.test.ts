@@ -88,9 +88,9 @@ test('any run of edits is stored as shown, undoes to the start and redoes to the
       const end = await note.shown();
       expect(await note.stored()).toEqual(end);
       const { past } = note.editor.state.getState();
-      for (const _ of past) note.editor.undo();
+      for (let i = 0; i < past.length; i++) note.editor.undo();
       expect([await note.shown(), await note.stored()]).toEqual([start, start]);
-      for (const _ of past) note.editor.redo();
+      for (let i = 0; i < past.length; i++) note.editor.redo();
       expect([await note.shown(), await note.stored()]).toEqual([end, end]);
     }),
     { seed: 6, numRuns: 40 }

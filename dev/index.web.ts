@@ -12,6 +12,8 @@ startInBrowser(async () => {
     sync: devSyncAdapters(),
     cleanup: devCleanupAdapters(),
   });
+  // Metro builds the model's worker on first use, which would hold up the first chip.
+  services.references.recognizer.warmUp(services.device.nextTurn).catch(() => {});
   await loadSamplesIfAsked(services);
   return services;
 });

@@ -1,4 +1,4 @@
-import type { Trace } from '@/lib/ink/points';
+import { pointsFromSamples, type Trace } from '@/lib/ink/points';
 import { type Pace, unpaced } from '@/lib/pace';
 import { placeStrokes } from '@/lib/recognition/decoder/lineInk';
 import { readMentions } from '@/lib/recognition/decoder/readMentions';
@@ -16,7 +16,11 @@ import type { InkRecognizer } from './InkRecognizer';
 import { scoreLine } from './scoreLine';
 
 /** Raise it with any change to the model, the layout or the decoder, so that pages are read again. */
-const VERSION = '2';
+const VERSION = '3';
+
+/** The number 11, which takes the network and both searches through their slow first run. */
+const practiceLine = (): Trace[] =>
+  [0, 12].map((x) => ({ id: `${x}`, points: pointsFromSamples([0, 30].map((y) => ({ x, y }))) }));
 
 export function createInkRecognizer(network: InkNetwork): InkRecognizer {
   async function readLine(traces: readonly Trace[], pace: Pace, isVouchedFor = false) {
@@ -44,6 +48,7 @@ export function createInkRecognizer(network: InkNetwork): InkRecognizer {
       await pace();
       // Parsing anything compiles the grammar's patterns and branches its widest tries.
       findMentions('John 3:16');
+      await readLine(practiceLine(), pace);
     },
 
     async readPage(pageStrokes, known, pace) {

@@ -6,14 +6,14 @@ type Figures = Record<string, number>;
 
 /** Each limit is a little short of what the bundled model reaches. */
 const LIMITS: Record<string, { atLeast?: Figures; atMost: Figures }> = {
-  acceptance: { atLeast: { rightPct: 94, flaggedPct: 96 }, atMost: { wrongLinks: 0 } },
-  references: { atLeast: { rightPct: 94, oneTapPct: 98.8 }, atMost: { wrongLinks: 6 } },
-  amended: { atLeast: { rightPct: 94 }, atMost: { wrongLinks: 1 } },
-  pages: { atLeast: { rightPct: 95 }, atMost: { wrongLinks: 1, strayAmber: 2 } },
-  invalid: { atLeast: { flaggedPct: 97 }, atMost: { wrongLinks: 3 } },
-  lookalikes: { atMost: { wrongLinks: 0, strayAmber: 2 } },
-  prose: { atMost: { wrongLinks: 0, strayAmber: 2, charErrorPct: 3.6 } },
-  words: { atMost: { wrongLinks: 0, charErrorPct: 5 } },
+  acceptance: { atLeast: { rightPct: 96, flaggedPct: 96 }, atMost: { wrongLinks: 0 } },
+  references: { atLeast: { rightPct: 97, oneTapPct: 99.3 }, atMost: { wrongLinks: 2 } },
+  amended: { atLeast: { rightPct: 97.5 }, atMost: { wrongLinks: 1 } },
+  pages: { atLeast: { rightPct: 97.5 }, atMost: { wrongLinks: 2, strayAmber: 1 } },
+  invalid: { atLeast: { flaggedPct: 98 }, atMost: { wrongLinks: 1 } },
+  lookalikes: { atMost: { wrongLinks: 0, strayAmber: 1 } },
+  prose: { atMost: { wrongLinks: 0, strayAmber: 1, charErrorPct: 2.9 } },
+  words: { atMost: { wrongLinks: 0, charErrorPct: 3.5 } },
   'real-pages': { atMost: { wrongLinks: 0, strayAmber: 0 } },
   written: {
     atLeast: { rightPct: 100, flaggedPct: 100 },

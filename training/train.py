@@ -25,7 +25,6 @@ def parse_options() -> argparse.Namespace:
     parser.add_argument("--batch", type=int, default=24)
     parser.add_argument("--rate", type=float, default=5e-3, help="the peak learning rate")
     parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--precision", default="float32", help="or mixed_bfloat16, on a GPU")
     return parser.parse_args()
 
 
@@ -46,7 +45,6 @@ def main() -> None:
     batches = read_batches(shape, options.batch, feeds)
 
     keras.utils.set_random_seed(options.seed)
-    keras.config.set_dtype_policy(options.precision)
     network = build_network(shape, shape.strip_steps)
     shared = SharedWeights(network, options.work / WEIGHTS, options.workers)
     trainer = build_trainer(network, shape)

@@ -29,7 +29,7 @@ async function openLongNote(page, pageCount) {
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('acceptance 7: a title changed in the header shows in the list at once', async ({ page }) => {
+test('a title changed in the header shows in the list at once', async ({ page }) => {
   await newNote(page);
   await button(page, 'Untitled, rename').click();
   await page.getByRole('textbox').fill('Advent sermon');
@@ -39,10 +39,7 @@ test('acceptance 7: a title changed in the header shows in the list at once', as
   await expect(button(page, /^Advent sermon/)).toBeVisible();
 });
 
-test('acceptance 8: a finger scrolls, and draws only once that is turned on', async ({
-  page,
-  hand,
-}) => {
+test('a finger scrolls, and draws only once that is turned on', async ({ page, hand }) => {
   await newNote(page);
   const top = await topOf(page);
   await hand.slide([[500, 900]], [[500, 600]]);

@@ -49,7 +49,10 @@ test('after thousands of actions, restarts, failed saves and outages, all copies
   jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const { below, pick, weighted, chance } = createDice(Number(process.env.STRESS_SEED ?? 1));
   const server = createFakeServer();
-  const newDevice = () => testDevice({ nextTurn: async () => {} });
+  // Ids and the sync backoff's jitter would otherwise make each run of a seed different.
+  let ids = 0;
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  const newDevice = () => testDevice({ nextTurn: async () => {}, newId: () => `id-${ids++}` });
   const device = newDevice();
   let app = await launch(server, device);
   let open;
@@ -66,6 +69,8 @@ test('after thousands of actions, restarts, failed saves and outages, all copies
 
   /** What the editor showed while saves were failing is what the database ends up with. */
   async function expectScreenSaved() {
+    // A page just restored from Trash has yet to reach the editor.
+    await setImmediate();
     await open.editor.keepInk(open.pageIds());
     await setImmediate();
     const { note, pages, ink } = open.editor.state.getState();

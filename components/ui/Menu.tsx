@@ -5,14 +5,12 @@ import { themedStyles, useLayout } from '@/theme/recipes';
 import { radius, shadow, size, space } from '@/theme/tokens';
 import type { Glyph } from './Icon';
 import { Overlay } from './Overlay';
-import { RadioRow, Row } from './Row';
+import { Row } from './Row';
 
 export interface MenuItem {
   label: string;
   glyph?: Glyph;
   destructive?: boolean;
-  /** Set it, to true or false, on each of a set of choices. */
-  checked?: boolean;
   onPress(): void;
 }
 
@@ -76,15 +74,16 @@ function Panel({ at, items, onChoose }: PanelProps) {
 
   return (
     <ScrollView style={[styles.panel, { left }, place]} contentContainerStyle={styles.items}>
-      {items.map((item) => {
-        const { label, glyph, destructive, checked } = item;
-        const row = { label, glyph, style: styles.item, onPress: () => onChoose(item) };
-        return checked === undefined ? (
-          <Row key={label} tone={destructive ? 'danger' : 'text'} {...row} />
-        ) : (
-          <RadioRow key={label} checked={checked} {...row} />
-        );
-      })}
+      {items.map((item) => (
+        <Row
+          key={item.label}
+          label={item.label}
+          glyph={item.glyph}
+          tone={item.destructive ? 'danger' : 'text'}
+          style={styles.item}
+          onPress={() => onChoose(item)}
+        />
+      ))}
     </ScrollView>
   );
 }

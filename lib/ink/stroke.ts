@@ -55,5 +55,5 @@ export function moveStroke(stroke: Stroke, dx: number, dy: number): Stroke {
 }
 
 /** There must be at least one. */
-export const boxOfStrokes = (strokes: readonly Stroke[]): Box =>
+export const boxOfStrokes = (strokes: readonly Pick<Stroke, 'box'>[]): Box =>
   strokes.map(({ box }) => box).reduce(joinBoxes);

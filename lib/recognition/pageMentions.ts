@@ -1,4 +1,4 @@
-import { joinBoxes } from '@/lib/ink/box';
+import { boxOfStrokes } from '@/lib/ink/stroke';
 import { scaleReadings } from '@/lib/scripture/place';
 import { findWrappedMentions } from '@/lib/scripture/wrapping';
 import { isLikelyReference } from './detection';
@@ -28,7 +28,7 @@ function wrappedMentions(upper: LineReading, lower: LineReading): InkMention[] {
       readings: scaleReadings(readings, legibility),
       rawText: `${upper.text} ${lower.text}`.slice(start, end),
       strokeIds: words.flatMap(({ strokeIds }) => strokeIds),
-      box: below.map(({ box }) => box).reduce(joinBoxes),
+      box: boxOfStrokes(below),
     };
   });
 }

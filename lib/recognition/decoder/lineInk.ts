@@ -1,5 +1,5 @@
 import type { Box } from '@/contract/bodies';
-import { boxOfPoints, joinBoxes } from '@/lib/ink/box';
+import { boxOfPoints } from '@/lib/ink/box';
 import type { PlacedLine, StepSpan } from '../featuresPlacement';
 
 export interface PlacedStroke extends StepSpan {
@@ -14,9 +14,6 @@ export const placeStrokes = ({ traces, spans }: PlacedLine): PlacedStroke[] =>
   traces
     .map(({ id, points }, index) => ({ id, box: boxOfPoints(points), ...spans[index] }))
     .sort((a, b) => middleOf(a) - middleOf(b));
-
-export const boxOfStrokes = (strokes: readonly PlacedStroke[]) =>
-  strokes.map(({ box }) => box).reduce(joinBoxes);
 
 /**
  * How many strokes lie before the cut between the characters seen at two steps. At an end of the

@@ -1,9 +1,10 @@
+import { boxOfStrokes } from '@/lib/ink/stroke';
 import type { Pace } from '@/lib/pace';
 import { findMentions } from '@/lib/scripture/mentions';
 import { type PlaceReading, poolReadings, scaleReadings } from '@/lib/scripture/place';
 import type { InkMention } from '../reading';
 import { searchBeam } from './beam';
-import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
+import { cutBetween, type PlacedStroke } from './lineInk';
 import { notesLanguage } from './notesLanguage';
 import { isDigit, loosen, type Step, settle } from './steps';
 import { rank, type Transcript } from './transcript';

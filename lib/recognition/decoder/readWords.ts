@@ -1,7 +1,8 @@
+import { boxOfStrokes } from '@/lib/ink/stroke';
 import type { Pace } from '@/lib/pace';
 import type { WordReading } from '../reading';
 import { type Language, searchBeam } from './beam';
-import { boxOfStrokes, cutBetween, type PlacedStroke } from './lineInk';
+import { cutBetween, type PlacedStroke } from './lineInk';
 import { PROSE_START, type ProseState, proseMove } from './prose';
 import { isKnownWord } from './spelling';
 import type { Step } from './steps';

@@ -1,5 +1,5 @@
 import type { Box } from '@/contract/bodies';
-import { joinBoxes } from '@/lib/ink/box';
+import { boxOfStrokes } from '@/lib/ink/stroke';
 import { spreadOf } from '../band';
 import type { Grid } from './grid';
 import { distance, endsOf, outlineOf, type Spot } from './outline';
@@ -52,7 +52,7 @@ function isClosed(ring: Spot[]) {
 }
 
 function isFrame(sides: Piece[], letters: Grid<Piece>) {
-  const box = sides.map((side) => side.box).reduce(joinBoxes);
+  const box = boxOfStrokes(sides);
   const length = sides.reduce((sum, side) => sum + side.moments.length, 0);
   if (box.w < MIN_WIDTH * box.h || length < MIN_LENGTH * (box.w + box.h)) return false;
   if (sides.length > 1 && !areSides(sides, box)) return false;

@@ -1,6 +1,6 @@
 import type { Box } from '@/contract/bodies';
-import { joinBoxes } from '@/lib/ink/box';
 import type { Trace } from '@/lib/ink/points';
+import { boxOfStrokes } from '@/lib/ink/stroke';
 import type { Pace } from '@/lib/pace';
 import { classifyStrokes } from './classifying';
 import { eachPaced } from './eachPaced';
@@ -31,7 +31,7 @@ export async function groupLines(strokes: readonly Trace[], pace: Pace): Promise
     const pieces = [...line.row.pieces, ...line.marks].sort((a, b) => a.order - b.order);
     inkLines.push({
       strokes: pieces.map(({ trace }) => trace),
-      box: pieces.map(({ box }) => box).reduce(joinBoxes),
+      box: boxOfStrokes(pieces),
       continues: index > 0 && wrapsFrom(lines[index - 1], line),
     });
   });

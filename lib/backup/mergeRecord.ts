@@ -1,7 +1,7 @@
+import { isNewer } from '@/contract/order';
 import type { SyncRecord } from '@/contract/record';
 import { restamp } from '../merge/automatic';
 import { editRecord } from '../merge/edit';
-import { isNewer } from '../merge/order';
 import { InvalidBackup } from './InvalidBackup';
 
 interface Stamps {

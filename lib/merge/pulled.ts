@@ -1,5 +1,5 @@
+import { isNewer } from '@/contract/order';
 import type { SyncRecord } from '@/contract/record';
-import { isNewer } from './order';
 
 interface PullOutcome {
   /** The server's versions, to be stored in place of the tablet's. */

@@ -1,17 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Connect, SqlConnection } from './Database';
+import { BROWSER_PRAGMAS, TABLET_PRAGMAS } from './pragmas';
 
 const FILE_NAME = 'jot-and-tittle.db';
 
-/** The cache holds the id index of 2,000 dense pages; the limit shrinks the journal after an import. */
-const TUNING = 'PRAGMA cache_size = -49152; PRAGMA journal_size_limit = 4194304;';
-const ON_TABLET = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
-/** In a browser every page read or written is a costly call, so pages are large. */
-const IN_BROWSER = 'PRAGMA page_size = 32768; PRAGMA locking_mode = EXCLUSIVE;';
-
 async function openFile(pragmas: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(FILE_NAME);
-  await database.execAsync(pragmas + TUNING);
+  await database.execAsync(pragmas);
   return {
     exec: (script) => database.execAsync(script),
     all: (query, params = []) => database.getAllAsync(query, params),
@@ -21,7 +16,7 @@ async function openFile(pragmas: string): Promise<SqlConnection> {
   };
 }
 
-export const connectOnTablet: Connect = () => openFile(ON_TABLET);
+export const connectOnTablet: Connect = () => openFile(TABLET_PRAGMAS);
 
 /** How long a reloaded tab waits for its former self to let go. */
 const LOCK_WAIT_MS = 1500;
@@ -30,7 +25,7 @@ const LOCK_WAIT_MS = 1500;
 export const connectInBrowser: Connect = () =>
   new Promise((resolve, reject) => {
     const openAndHold = async () => {
-      await openFile(IN_BROWSER).then(resolve, reject);
+      await openFile(BROWSER_PRAGMAS).then(resolve, reject);
       await new Promise(() => {});
     };
     navigator.locks

@@ -1,12 +1,18 @@
 import type { SyncRecord } from '@/contract/record';
 import type { PullQuery, PullReply, PushReply } from '@/contract/sync';
 
+export interface PushPart {
+  mark: string;
+  batchId: string;
+  records: SyncRecord[];
+}
+
 /** One account on the sync server. Every call that fails rejects with a `SyncFailure`. */
 export interface SyncServer {
   /** The most records that one push may carry. */
-  readonly batchLimit: number;
+  readonly pushLimit: number;
   pull(query: PullQuery): Promise<PullReply>;
-  push(request: { mark: string; records: SyncRecord[] }): Promise<PushReply>;
+  push(part: PushPart): Promise<PushReply>;
   eraseAccount(): Promise<void>;
 }
 

@@ -1,11 +1,15 @@
 import type { SyncRecord } from '@/contract/record';
+import type { PullReply } from '@/contract/sync';
 import type { Pace } from '@/lib/pace';
+import { SyncFailure } from '@/lib/sync/failure';
 import type { CoreServices } from '../core';
 import { readCursor, rewindCursor } from './cursor';
+import type { RecordVersion } from './idList';
 import { storePage } from './inbox';
-import { countParked, nextBatch, park, queueEverything } from './outbox';
+import { countParked, park, queueEverything, readBatch } from './outbox';
 import { settlePurges } from './purge';
 import type { SyncServer } from './SyncServer';
+import { pullPages, pushParts } from './transfer';
 
 /** A long pull has the screens reload only this often. */
 const ANNOUNCE_EVERY = 5000;
@@ -18,67 +22,100 @@ export interface SyncOptions {
   pace: Pace;
   /** The user agreed to upload these notes to an account that they did not come from. */
   adopt?: boolean;
-  /** Told of each page or batch once it has crossed. */
+  /** Told of each page or push once it has crossed. */
   onTransfer?(direction: 'down' | 'up', records: readonly SyncRecord[]): void;
+}
+
+interface Batch {
+  batchId: string;
+  /** By record id. */
+  sent: Map<string, RecordVersion & { sends: number; wasRejected: boolean }>;
+}
+
+function versionSent(batch: Batch | undefined, id: string) {
+  const version = batch?.sent.get(id);
+  // Going on would step past a record that this tablet never saw.
+  if (!version) throw new SyncFailure('server');
+  return version;
 }
 
 /** Returns the server's mark. */
 async function pullToEnd(
   { database, changes, device }: CoreServices,
   server: SyncServer,
-  { pace, adopt = false, onTransfer }: SyncOptions
+  { pace, adopt = false, onTransfer }: SyncOptions,
+  justPushed?: Batch
 ): Promise<string> {
   const untold: Pick<SyncRecord, 'kind' | 'parentId'>[] = [];
   const announce = () => changes.announce('sync', untold.splice(0));
   // The old mark stays stored until the new one replaces it, so consent covers this account alone.
-  let query = adopt ? {} : await readCursor(database);
-  try {
-    for (let isNewAccount = adopt; ; isNewAccount = false) {
-      const page = await server.pull(query);
-      await pace();
-      if (page.reset || isNewAccount) {
-        await rewindCursor(database);
-        await queueEverything(database, pace);
-      }
-      const changed = await database.transaction((sql) => storePage(sql, page, device.newId));
-      for (const { kind, parentId } of changed) untold.push({ kind, parentId });
-      onTransfer?.('down', page.records);
-      if (!page.more) return page.mark;
-      // A new tablet shows its first notes at once.
-      if (!query.since || untold.length >= ANNOUNCE_EVERY) announce();
-      query = { since: page.since, mark: page.mark };
-      await pace();
+  const cursor = adopt ? {} : await readCursor(database);
+  let isFirstPage = true;
+
+  async function store(page: PullReply) {
+    const echoed = (page.echoes ?? []).map((id) => versionSent(justPushed, id));
+    if (page.reset || (isFirstPage && adopt)) {
+      await rewindCursor(database);
+      await queueEverything(database, pace);
     }
-  } finally {
-    announce();
+    const changed = await database.transaction((sql) => storePage(sql, page, echoed, device.newId));
+    for (const { kind, parentId } of changed) untold.push({ kind, parentId });
+    onTransfer?.('down', page.records);
+    if (!page.more) return;
+    // A new tablet shows its first notes at once.
+    if ((isFirstPage && !cursor.since) || untold.length >= ANNOUNCE_EVERY) announce();
+    isFirstPage = false;
+    await pace();
   }
+
+  const query = { ...cursor, ...(justPushed && { batchId: justPushed.batchId }) };
+  const { mark } = await pullPages(server, query, pace, store).finally(announce);
+  return mark;
+}
+
+async function pushBatch(
+  { database, device }: CoreServices,
+  server: SyncServer,
+  { pace, onTransfer }: SyncOptions,
+  mark: string,
+  previous?: Batch
+): Promise<Batch> {
+  const batchId = device.newId();
+  const sent: Batch['sent'] = new Map();
+  const readPart = readBatch(database, server.pushLimit);
+  const readInTurn = async () => {
+    await pace();
+    return readPart();
+  };
+  await pushParts(server, { mark, batchId }, readInTurn, (records, { rejected }) => {
+    const turnedDown = new Set(rejected.map(({ id }) => id));
+    for (const { id, generation, updatedAt, rev } of records) {
+      const before = previous?.sent.get(id);
+      const sends = before?.rev === rev ? before.sends + 1 : 1;
+      sent.set(id, { id, generation, updatedAt, rev, sends, wasRejected: turnedDown.has(id) });
+    }
+    onTransfer?.('up', records);
+  });
+  return { batchId, sent };
 }
 
 /** Pulls and pushes until nothing is left to send. Returns the number of records left parked. */
 export async function synchronize(core: CoreServices, server: SyncServer, options: SyncOptions) {
   const { database } = core;
-  const { pace, onTransfer } = options;
-  const versionOf = ({ id, rev }: SyncRecord) => `${id} ${rev}`;
-  let sends = new Map<string, number>();
-  const timesSent = (record: SyncRecord) => sends.get(versionOf(record)) ?? 0;
+  const { pace } = options;
 
   let mark = await pullToEnd(core, server, options);
-  for (;;) {
+  for (let batch: Batch | undefined; ;) {
     await settlePurges(core, pace);
-    await pace();
-    const batch = await database.transaction((sql) => nextBatch(sql, server.batchLimit));
-    if (batch.length === 0) return countParked(database);
+    batch = await pushBatch(core, server, options, mark, batch);
+    if (batch.sent.size === 0) return countParked(database);
 
-    const { rejected } = await server.push({ mark, records: batch });
-    onTransfer?.('up', batch);
-    sends = new Map(batch.map((record) => [versionOf(record), timesSent(record) + 1]));
     await pace();
-    // Only pulling a record back shows that the server has it.
-    mark = await pullToEnd(core, server, { pace });
+    // Only a pull shows that the server has kept a record.
+    mark = await pullToEnd(core, server, { pace }, batch);
 
-    const turnedDown = new Set(rejected.map(({ id }) => id));
-    const hopeless = batch.filter(
-      (record) => turnedDown.has(record.id) || timesSent(record) >= SENDS_BEFORE_PARKING
+    const hopeless = [...batch.sent.values()].filter(
+      ({ wasRejected, sends }) => wasRejected || sends >= SENDS_BEFORE_PARKING
     );
     if (hopeless.length > 0) await park(database, hopeless);
   }

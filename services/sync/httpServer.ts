@@ -2,6 +2,7 @@ import { type ZodType, z } from 'zod';
 import { type RecordKind, recordSchema } from '@/contract/record';
 import {
   conflictReplySchema,
+  MAX_BATCH_BYTES,
   MAX_BATCH_RECORDS,
   pullReplySchema,
   pushReplySchema,
@@ -10,8 +11,11 @@ import { retryAfterMs } from '@/lib/sync/backoff';
 import { SyncFailure } from '@/lib/sync/failure';
 import type { ReachServer } from './SyncServer';
 
-/** Enough for a full batch at about 100 kbit/s. */
+/** Enough for a full page or push at about 100 kbit/s. */
 const TIME_LIMIT_MS = 90_000;
+
+/** A push may share the line with another, so a full one gets twice as long. */
+const timeLimitFor = (body = '') => TIME_LIMIT_MS * (1 + body.length / MAX_BATCH_BYTES);
 
 const STATUS = { done: 204, unauthorized: 401, conflict: 409, tooLarge: 413 };
 
@@ -27,10 +31,14 @@ interface Reply {
   text: string;
 }
 
-async function exchange(url: string, request: RequestInit, stop: AbortSignal): Promise<Reply> {
+async function exchange(
+  url: string,
+  request: RequestInit & { body?: string },
+  stop: AbortSignal
+): Promise<Reply> {
   const limit = new AbortController();
   const abandon = () => limit.abort();
-  const timer = setTimeout(abandon, TIME_LIMIT_MS);
+  const timer = setTimeout(abandon, timeLimitFor(request.body));
   stop.addEventListener('abort', abandon);
   if (stop.aborted) abandon();
   try {
@@ -75,7 +83,7 @@ export const httpServer =
     }
 
     return {
-      batchLimit: MAX_BATCH_RECORDS,
+      pushLimit: MAX_BATCH_RECORDS,
 
       async pull(query) {
         return read(pageSchema, await send('GET', `pull?${new URLSearchParams(query)}`));

@@ -1,15 +1,19 @@
 import type { SyncRecord } from '@/contract/record';
 import { MAX_BATCH_BYTES } from '@/contract/sync';
 import type { Pace } from '@/lib/pace';
-import type { Sql } from '../database/Database';
+import type { Database, Sql } from '../database/Database';
 import { RECORD_COLUMNS } from '../records/rows';
+import { AMONG_VERSIONS, type RecordVersion, versionsOf } from './idList';
 
 /** Values of `pushTurn`. */
-const TURNS = { deletedPages: 2, deletedNotes: 3 };
+const TURNS = { ink: 1, deletedPages: 2, deletedNotes: 3 };
 const ROWS_AT_ONCE = 1000;
 
+/** After this many pushes, a long upload stops to hear from the other tablets. */
+export const PARTS_IN_A_BATCH = 10;
+
 /** The first unsent records that meet `condition` and fit in one push; never fewer than one. */
-const unsentWhere = (condition: string) => `SELECT ${RECORD_COLUMNS} FROM (
+const unsentWhere = (condition: string) => `SELECT place, pushTurn, ${RECORD_COLUMNS} FROM (
     SELECT place, row_number() OVER queue AS number, total(bytes) OVER queue AS bytesSoFar
     FROM (SELECT rowid AS place, pushTurn, octet_length(body) AS bytes FROM records
           WHERE dirty = 1 AND ${condition} ORDER BY pushTurn, rowid LIMIT ?)
@@ -23,31 +27,55 @@ const deletionsIn = (turn: number) => `WITH stuck AS
     (SELECT id FROM stuck UNION SELECT parentId FROM stuck CROSS JOIN records USING (id))
   ) IS NOT TRUE`)}`;
 
+/**
+ * A deleted note or page waits until the server holds all the ink that it counted. Otherwise a
+ * stroke that it never saw could be taken for one of those.
+ */
 const QUEUES = [
   unsentWhere(`pushTurn < ${TURNS.deletedPages}`),
   deletionsIn(TURNS.deletedPages),
   deletionsIn(TURNS.deletedNotes),
 ];
 
-/**
- * A deleted note or page waits until the server holds all the ink that it counted. Otherwise a
- * stroke that it never saw could be taken for one of those.
- */
-export async function nextBatch(sql: Sql, limit: number): Promise<SyncRecord[]> {
+const INK_AFTER = unsentWhere(`pushTurn = ${TURNS.ink} AND rowid > ?`);
+
+type Queued = SyncRecord & { place: number; pushTurn: number };
+
+async function firstPart(sql: Sql, limit: number) {
   for (const queue of QUEUES) {
-    const batch = await sql.all<SyncRecord>(queue, [limit]);
-    if (batch.length > 0) return batch;
+    const part = await sql.all<Queued>(queue, [limit]);
+    if (part.length > 0) return part;
   }
   return [];
 }
 
+/** Parts may arrive in any order, so only ink follows ink: it must not overtake its page. */
+const partAfter = async (sql: Sql, previous: Queued[], limit: number) =>
+  previous.every(({ pushTurn }) => pushTurn === TURNS.ink)
+    ? sql.all<Queued>(INK_AFTER, [Math.max(...previous.map(({ place }) => place)), limit])
+    : [];
+
+/** Each call of the result gives a part of the next batch, up to an empty one. No record comes twice. */
+export function readBatch(database: Database, limit: number): () => Promise<SyncRecord[]> {
+  let part: Queued[] = [];
+  let partsRead = 0;
+  return async () => {
+    if (partsRead === PARTS_IN_A_BATCH) return [];
+    part = await (partsRead === 0
+      ? database.transaction((sql) => firstPart(sql, limit))
+      : partAfter(database, part, limit));
+    partsRead += 1;
+    return part.map(({ place, pushTurn, ...record }) => record);
+  };
+}
+
+/** Records that the server is known to hold these versions. */
+export const markSynced = (sql: Sql, records: readonly RecordVersion[]) =>
+  sql.run(`UPDATE records SET dirty = 0 WHERE dirty AND ${AMONG_VERSIONS}`, [versionsOf(records)]);
+
 /** Sets these versions aside, so that they hold nothing else up. */
-export const park = (sql: Sql, records: readonly SyncRecord[]) =>
-  sql.run(
-    `UPDATE records SET dirty = 2
-     WHERE dirty AND (id, rev) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
-    [JSON.stringify(records.map(({ id, rev }) => [id, rev]))]
-  );
+export const park = (sql: Sql, records: readonly RecordVersion[]) =>
+  sql.run(`UPDATE records SET dirty = 2 WHERE dirty AND ${AMONG_VERSIONS}`, [versionsOf(records)]);
 
 export const unpark = (sql: Sql) => sql.run('UPDATE records SET dirty = 1 WHERE dirty = 2');
 

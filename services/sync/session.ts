@@ -35,25 +35,37 @@ export function createSessions({ reach, providers }: SyncBackend, { secrets, now
       await keep(provider, tokens);
     }
 
-    async function call<Reply>(signal: AbortSignal, send: (to: SyncServer) => Promise<Reply>) {
-      if (tokens.renewal && now() >= tokens.renewal.dueAt) await renew(signal);
-      try {
-        return await send(reach(tokens.idToken, signal));
-      } catch (error) {
-        if (!(error instanceof SyncFailure && error.reason === 'refused')) throw error;
-        await renew(signal);
-        return send(reach(tokens.idToken, signal));
+    function server(signal: AbortSignal): SyncServer {
+      // Calls that overlap share one renewal, as a provider may honour a refresh token only once.
+      let renewal: { of: Tokens; done: Promise<void> } | undefined;
+      function replace(stale: Tokens) {
+        if (renewal?.of !== stale) renewal = { of: stale, done: renew(signal) };
+        return renewal.done;
       }
+
+      async function call<Reply>(send: (to: SyncServer) => Promise<Reply>) {
+        if (tokens.renewal && now() >= tokens.renewal.dueAt) await replace(tokens);
+        const shown = tokens;
+        try {
+          return await send(reach(shown.idToken, signal));
+        } catch (error) {
+          if (!(error instanceof SyncFailure && error.reason === 'refused')) throw error;
+          await replace(shown);
+          return send(reach(tokens.idToken, signal));
+        }
+      }
+
+      return {
+        pushLimit: reach(tokens.idToken, signal).pushLimit,
+        pull: (query) => call((to) => to.pull(query)),
+        push: (part) => call((to) => to.push(part)),
+        eraseAccount: () => call((to) => to.eraseAccount()),
+      };
     }
 
     return {
       providerName: provider.name,
-      server: (signal) => ({
-        batchLimit: reach(tokens.idToken, signal).batchLimit,
-        pull: (query) => call(signal, (server) => server.pull(query)),
-        push: (request) => call(signal, (server) => server.push(request)),
-        eraseAccount: () => call(signal, (server) => server.eraseAccount()),
-      }),
+      server,
       end: () => secrets.removeItem(SECRET_KEY),
     };
   }

@@ -43,7 +43,7 @@ export function startSyncLoop(
       onTransfer(way, records) {
         adopt = false;
         strokes[way] += records.filter(({ kind }) => kind === 'stroke').length;
-        // What goes up is pulled back too, which is no news.
+        // An upload follows a download, and takes over its banner.
         const direction = strokes.up > 0 ? 'up' : 'down';
         if (strokes[direction] > MAX_BATCH_RECORDS)
           onProgress({ direction, strokes: strokes[direction] });

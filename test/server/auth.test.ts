@@ -52,6 +52,17 @@ test('clocks may differ a little', async () => {
   expect((await tablet.pull()).records).toEqual([]);
 });
 
+test('a token that was accepted is refused once it has expired', async () => {
+  const tablet = clientOf(server.url, await tokenWith({ exp: inSeconds(5) }));
+  await tablet.pull();
+  const clock = jest.useFakeTimers({
+    now: Date.now() + 120_000,
+    advanceTimers: true,
+    doNotFake: ['performance'],
+  });
+  await expect(tablet.pull().finally(clock.useRealTimers)).rejects.toThrow('401');
+});
+
 test('accounts that use the same ids keep their own records', async () => {
   const [tablet, other] = [await signIn(), await signIn()];
   const mine = records(1, { id: 'same' });

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_BODY_BYTES, pullReplySchema } from '@/contract/sync';
-import { record, records, stamp } from './client';
+import { record, records, sortedIds, stamp } from './client';
 import { serverForFile } from './serverForFile';
 
 const { signIn } = serverForFile();
@@ -49,6 +50,21 @@ test.each([
   expect(all.records).toEqual(batches.flat());
 });
 
+test('pages end at the limit on echoes', async () => {
+  const tablet = await signIn();
+  const batchId = randomUUID();
+  const parts = Array.from({ length: 6 }, () => records(500));
+  await Promise.all(
+    parts.map((part) =>
+      tablet.send('POST', '/sync/push', JSON.stringify({ batchId, records: part }))
+    )
+  );
+  const first = await tablet.send('GET', `/sync/pull?batchId=${batchId}`);
+  const second = await tablet.send('GET', `/sync/pull?batchId=${batchId}&since=${first.since}`);
+  expect([first.echoes.length, first.more, second.more]).toEqual([2500, true, false]);
+  expect([...first.echoes, ...second.echoes].sort()).toEqual(sortedIds(parts.flat()));
+});
+
 describe('a client that sends a time in milliseconds and no mark', () => {
   test('gets what arrived after that time', async () => {
     const tablet = await signIn();
@@ -71,10 +87,13 @@ describe('a client that sends a time in milliseconds and no mark', () => {
   });
 });
 
-test.each(['since=yesterday', 'since=2027-02-30T00:00:00Z', 'since=%00', 'mark=a&mark=b'])(
-  'refuses %s, naming the parameter',
-  async (query) => {
-    const pull = (await signIn()).send('GET', `/sync/pull?${query}`);
-    await expect(pull).rejects.toThrow(`400 ${query.split('=')[0]}: `);
-  }
-);
+test.each([
+  'since=yesterday',
+  'since=2027-02-30T00:00:00Z',
+  'since=%00',
+  'mark=a&mark=b',
+  'batchId=7',
+])('refuses %s, naming the parameter', async (query) => {
+  const pull = (await signIn()).send('GET', `/sync/pull?${query}`);
+  await expect(pull).rejects.toThrow(`400 ${query.split('=')[0]}: `);
+});

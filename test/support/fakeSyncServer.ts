@@ -1,6 +1,6 @@
+import { isNewer } from '@/contract/order';
 import { recordSchema } from '@/contract/record';
 import { MAX_BATCH_RECORDS, MAX_BODY_BYTES, PURGE_AFTER_MS } from '@/contract/sync';
-import { isNewer } from '@/lib/merge/order';
 import { SyncFailure } from '@/lib/sync/failure';
 
 const copyOf = (accounts) =>
@@ -34,9 +34,9 @@ export function createFakeServer(now = () => Date.now()) {
   }
 
   /** Keeps the rows in receipt order. */
-  function receive(rows, record, purgeAt) {
+  function receive(rows, record, purgeAt, batchId = null) {
     rows.delete(record.id);
-    rows.set(record.id, { record, purgeAt, receipt: ++receipts });
+    rows.set(record.id, { record, purgeAt, batchId, receipt: ++receipts });
   }
 
   function write(account, work) {
@@ -63,18 +63,24 @@ export function createFakeServer(now = () => Date.now()) {
       refuses: (_token) => false,
       rejects: (_record) => false,
       pageSize: MAX_BATCH_RECORDS,
-      batchLimit: MAX_BATCH_RECORDS,
+      pushLimit: MAX_BATCH_RECORDS,
     },
     /** Every call made through `reach`, as `{ call, token, request }`. */
     requests: [],
 
-    pull(name, { since = '0', mark = '' }) {
+    pull(name, { since = '0', mark = '', batchId = '' }) {
       const { rows, marks } = accountOf(name);
       const reset = !marks.includes(acceptMark(name, mark));
       const waiting = [...rows.values()].filter(({ receipt }) => reset || receipt > Number(since));
-      const page = waiting.slice(0, fake.faults.pageSize);
+      const ahead = waiting.slice(0, fake.faults.pageSize);
+      const firstNews = ahead.findIndex(
+        (row) => row.batchId !== batchId || row.record.body === null
+      );
+      const echoes = firstNews < 0 ? ahead : ahead.slice(0, firstNews);
+      const page = echoes.length > 0 ? echoes : ahead;
+      const records = page.map(({ record }) => record);
       return {
-        records: page.map(({ record }) => record),
+        ...(echoes.length > 0 ? { records: [], echoes: records.map(({ id }) => id) } : { records }),
         since: String(page.at(-1)?.receipt ?? marks.at(-1)),
         more: page.length < waiting.length,
         mark: `${name}@${marks.at(-1)}`,
@@ -82,7 +88,7 @@ export function createFakeServer(now = () => Date.now()) {
       };
     },
 
-    push(name, { mark = '', records }) {
+    push(name, { mark = '', batchId = null, records }) {
       acceptMark(name, mark);
       const rejected = [];
       write(accountOf(name), (rows) => {
@@ -92,7 +98,7 @@ export function createFakeServer(now = () => Date.now()) {
           if (!fits || !isStorable(record) || fake.faults.rejects(record))
             rejected.push({ id: record.id, reason: 'Not accepted' });
           else if (!held || isNewer(record, held))
-            receive(rows, record, record.deletedAt ? now() + PURGE_AFTER_MS : Infinity);
+            receive(rows, record, record.deletedAt ? now() + PURGE_AFTER_MS : Infinity, batchId);
         }
       });
       return { rejected };
@@ -114,7 +120,7 @@ export function createFakeServer(now = () => Date.now()) {
         return fake[call](token.split(' ')[0], request);
       };
       return {
-        batchLimit: fake.faults.batchLimit,
+        pushLimit: fake.faults.pushLimit,
         pull: answer('pull'),
         push: answer('push'),
         eraseAccount: answer('eraseAccount'),

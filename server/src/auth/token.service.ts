@@ -1,10 +1,14 @@
 import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { createRemoteJWKSet, decodeJwt, errors, type JWTVerifyGetKey, jwtVerify } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { Config, type IdentityProvider } from '../config';
 import { Outage } from '../outage';
 
 const CLOCK_TOLERANCE_SECONDS = 60;
+
+/** A tablet shows the same token every few seconds, so its signature is checked once a minute. */
+const REMEMBERED = { max: 10_000, ttl: 60_000 };
 
 /** The errors by which jose blames the key set. Its others blame the token. */
 const KEY_SET_FAULTS = [errors.JOSEError.code, errors.JWKSInvalid.code, errors.JWKSTimeout.code];
@@ -33,6 +37,7 @@ function remoteKeys(jwksUri: string): JWTVerifyGetKey {
 @Injectable()
 export class TokenService {
   private readonly providers: (IdentityProvider & { keys: JWTVerifyGetKey })[];
+  private readonly proven = new LRUCache<string, { account: string; until: number }>(REMEMBERED);
 
   constructor({ providers }: Config) {
     this.providers = providers.map((each) => ({ ...each, keys: remoteKeys(each.jwksUri) }));
@@ -40,6 +45,8 @@ export class TokenService {
 
   /** The account that an ID token proves, or null if the token is not valid. */
   async findAccount(token: string): Promise<string | null> {
+    const known = this.proven.get(token);
+    if (known && Date.now() < known.until) return known.account;
     try {
       return await this.verify(token);
     } catch (error) {
@@ -63,6 +70,10 @@ export class TokenService {
       requiredClaims: ['sub', 'exp'],
       clockTolerance: CLOCK_TOLERANCE_SECONDS,
     });
-    return typeof payload.sub === 'string' && payload.sub ? accountOf(iss, payload.sub) : null;
+    const { sub, exp = 0 } = payload;
+    if (typeof sub !== 'string' || !sub) return null;
+    const account = accountOf(iss, sub);
+    this.proven.set(token, { account, until: exp * 1000 });
+    return account;
   }
 }

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { PullQuery, PullReply, PushReply, PushRequest } from '@/contract/sync';
-import { DatabaseService } from '../database/database.service';
-import { AccountsRepository } from './accounts.repository';
+import { DatabaseService, type Sql } from '../database/database.service';
+import { type AccountState, AccountsRepository } from './accounts.repository';
 import { screenBatch } from './batch';
+import { toColumns } from './columns';
 import { acceptMark, writeMark } from './mark';
-import { BEGINNING, receiptAfter, receiptFromIso, receiptToIso } from './receipt';
+import { BEGINNING, type Receipt, receiptAfter, receiptFromIso, receiptToIso } from './receipt';
 import { RecordsRepository } from './records.repository';
 
 const MISFIT = 'A record cannot change its kind or parent';
@@ -17,35 +18,38 @@ export class SyncService {
     private readonly records: RecordsRepository
   ) {}
 
-  push(account: string, { mark, records }: PushRequest): Promise<PushReply> {
-    const { valid, invalid } = screenBatch(records);
+  push(account: string, { mark, batchId, records }: PushRequest): Promise<PushReply> {
+    const { valid, invalid, winners } = screenBatch(records);
+    // Before the lock, for which the tablet's next push is already waiting.
+    const columns = toColumns(winners);
     return this.database.transaction(async (sql) => {
       const state = await this.accounts.lock(sql, account);
       acceptMark(mark, state);
 
       const first = receiptAfter(state.newestReceipt);
-      const { count, last } = await this.records.merge(sql, account, valid, first);
+      const { count, last } = await this.records.merge(sql, account, columns, first, batchId);
       if (last !== null) await this.accounts.advance(sql, account, last);
 
       const misfits =
-        count < valid.length ? await this.records.findMisfits(sql, account, valid) : [];
+        count < valid.length ? await this.records.findMisfits(sql, account, toColumns(valid)) : [];
       return { rejected: [...invalid, ...misfits.map((id) => ({ id, reason: MISFIT }))] };
     });
   }
 
-  pull(account: string, { since, mark }: PullQuery): Promise<PullReply> {
+  pull(account: string, { since, mark, batchId }: PullQuery): Promise<PullReply> {
     return this.database.snapshot(async (sql) => {
       const state = await this.accounts.read(sql, account);
       const reset = !(await this.accounts.hasReached(sql, state, acceptMark(mark, state)));
       const from = since && !reset ? receiptFromIso(since) : BEGINNING;
 
-      const { records, last = state.newestReceipt } = await this.records.readPage(
+      const { last = state.newestReceipt, ...page } = await this.readPage(
         sql,
-        account,
-        from
+        state,
+        from,
+        batchId
       );
       const more = last < state.newestReceipt;
-      return { records, since: receiptToIso(last), more, mark: writeMark(state), reset };
+      return { ...page, since: receiptToIso(last), more, mark: writeMark(state), reset };
     });
   }
 
@@ -55,5 +59,17 @@ export class SyncService {
       await this.records.erase(sql, account);
       await this.accounts.erase(sql, account, receiptAfter(newestReceipt));
     });
+  }
+
+  /** A page holds echoes for as long as the batch's own records come next, and otherwise records. */
+  private async readPage(
+    sql: Sql,
+    { account, newestReceipt }: AccountState,
+    from: Receipt,
+    batchId?: string
+  ): Promise<Pick<PullReply, 'records' | 'echoes'> & { last?: Receipt }> {
+    if (from >= newestReceipt) return { records: [] };
+    const run = batchId && (await this.records.readEchoes(sql, account, from, batchId));
+    return run ? { records: [], ...run } : this.records.readPage(sql, account, from);
   }
 }

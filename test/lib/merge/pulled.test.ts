@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { isNewer } from '@/contract/order';
 import { restamp } from '@/lib/merge/automatic';
 import { editRecord } from '@/lib/merge/edit';
-import { isNewer } from '@/lib/merge/order';
 import { mergePulled } from '@/lib/merge/pulled';
 import { record, stamp } from '../../server/client';
 

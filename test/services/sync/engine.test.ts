@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@/contract/record';
 import { MAX_BATCH_BYTES } from '@/contract/sync';
+import { SyncFailure } from '@/lib/sync/failure';
 import { record } from '../../server/client';
 import { exportText } from '../../support/backup';
 import { sharedNote, syncInTurn } from '../../sync/household';
@@ -70,6 +71,96 @@ test('batches keep within the limit in bytes, not characters', async () => {
   const batches = pushesTo(server);
   expect(batches.map(({ length }) => length)).toEqual([5, 2]);
   expect(Buffer.byteLength(JSON.stringify(batches[0]))).toBeLessThan(MAX_BATCH_BYTES);
+});
+
+describe('a long upload', () => {
+  /** A tablet with 25 unsent strokes, each of which takes a push. `meddle` wraps the server. */
+  async function withBacklog() {
+    const note = await sharedNote();
+    const { a, server, pageId } = note;
+    for (let count = 0; count < 25; count++) await a.write(pageId, `s${count}`);
+    server.faults.pushLimit = 1;
+    pushesTo(server);
+    const reached = server.reach('main');
+    const syncThrough = (meddle) =>
+      a.sync.synchronize({ ...reached, ...meddle(reached) }, { pace() {} });
+    return { ...note, syncThrough };
+  }
+
+  test('pulls after every ten pushes, and gets none of its own ink back', async () => {
+    const { a, server, syncThrough } = await withBacklog();
+    const pages = [];
+    await syncThrough(({ pull }) => ({
+      async pull(query) {
+        pages.push(await pull(query));
+        return pages.at(-1);
+      },
+    }));
+    expect(pages.map(({ echoes = [] }) => echoes.length)).toEqual([0, 10, 10, 5]);
+    expect(pages.flatMap((page) => page.records)).toEqual([]);
+    expect(pushedIds(server)).toHaveLength(25);
+    expect(a.unsent()).toEqual([]);
+  });
+
+  test('has two pushes under way, and none during a pull', async () => {
+    const { server, syncThrough } = await withBacklog();
+    server.faults.delayMs = 1;
+    const underWay = [];
+    const seen = new Set();
+    const watched = (name, call) => (request) => {
+      underWay.push(name);
+      seen.add(underWay.join());
+      return call(request).finally(() => underWay.shift());
+    };
+    await syncThrough(({ pull, push }) => ({
+      pull: watched('pull', pull),
+      push: watched('push', push),
+    }));
+    expect([...seen]).toEqual(['pull', 'push', 'push,push']);
+  });
+
+  test('that loses one push sends only what is missing next time', async () => {
+    const { a, b, server, noteId, syncThrough } = await withBacklog();
+    const cut = new SyncFailure('unreachable');
+    const losing = syncThrough(({ push }) => ({
+      push: (part) => (part.records[0].id === 's21' ? Promise.reject(cut) : push(part)),
+    }));
+    await expect(losing).rejects.toBe(cut);
+    pushesTo(server);
+    await syncInTurn(a, b);
+    expect(pushedIds(server)).toEqual(['s21', 's23', 's24']);
+    expect(await b.inkOf(noteId)).toHaveLength(26);
+  });
+
+  test('sends no ink until the server has its page', async () => {
+    const { a, server, syncThrough } = await withBacklog();
+    await a.library.notes.create('Lent', 'medium');
+    const losing = syncThrough(({ push }) => ({
+      push: (part) =>
+        part.records[0].kind === 'page'
+          ? Promise.reject(new SyncFailure('unreachable'))
+          : push(part),
+    }));
+    await expect(losing).rejects.toThrow('unreachable');
+    expect(
+      pushesTo(server)
+        .flat()
+        .filter(({ kind }) => kind === 'stroke')
+    ).toEqual([]);
+  });
+
+  test('does not step past an echo of something that it never sent', async () => {
+    const { a, syncThrough } = await withBacklog();
+    const misled = syncThrough(({ pull }) => ({
+      pull: async (query) => ({
+        ...(await pull(query)),
+        ...(query.batchId && { echoes: ['unknown'] }),
+      }),
+    }));
+    await expect(misled).rejects.toMatchObject({ reason: 'server' });
+    expect(await a.syncNow()).toBe(0);
+    expect(a.unsent()).toEqual([]);
+  });
 });
 
 test("another tablet's ink is announced, and the tablet's own is not", async () => {

@@ -1,6 +1,6 @@
 import { SyncFailure } from '@/lib/sync/failure';
 import { POLL_MS } from '@/stores/sync/loop';
-import { saveNote } from '../../support/notes';
+import { saveNote, scribbles } from '../../support/notes';
 import { DAY } from '../../sync/samples';
 import { launch, pass } from './launch';
 
@@ -71,6 +71,25 @@ describe('a token', () => {
     expect(app.provider.renew.mock.calls).toEqual([['refresh']]);
     expect((await launch(app)).state().status).toBe('synced');
     expect(app.server.requests.at(-1).token).toBe('main renewed');
+  });
+
+  test('is renewed once when two pushes are refused together', async () => {
+    const { core, server, provider, state } = await withSyncedNote(renewalIn(DAY));
+    provider.renew.mockResolvedValue({ idToken: 'main renewed', renewal: renewalIn(DAY) });
+    const inkPushedWith = (token) =>
+      server.requests.filter(
+        (it) => it.token === token && it.request.records?.[0].kind === 'stroke'
+      );
+    Object.assign(server.faults, {
+      pushLimit: 1,
+      delayMs: 10,
+      refuses: (token) => token === 'main' && inkPushedWith(token).length > 0,
+    });
+    await saveNote(core, { pages: [scribbles(2)] });
+    await pass(POLL_MS);
+    expect(inkPushedWith('main')).toHaveLength(2);
+    expect(provider.renew).toHaveBeenCalledTimes(1);
+    expect(state().status).toBe('synced');
   });
 
   test('is kept while its provider cannot be reached', async () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { isNewer } from '@/lib/merge/order';
+import { isNewer } from '@/contract/order';
 import { standingVerdicts } from '@/lib/references/verdicts';
 import { openEditor } from '../../support/editor';
 

@@ -1,37 +1,6 @@
 import { SyncFailure } from '@/lib/sync/failure';
 import { openReplica } from '../replica';
-
-const STOPPED = new Error('Stopped');
-
-/** Runs `work` from one call of its `pause` to the next. */
-function inSteps(work) {
-  let paused = null;
-  let proceed = () =>
-    work(pause).then(
-      () => paused.resolve('done'),
-      (error) => paused.reject(error)
-    );
-  let isStopped = false;
-  const pause = () =>
-    new Promise<void>((resolve, reject) => {
-      proceed = () => (isStopped ? reject(STOPPED) : resolve());
-      paused.resolve('paused');
-    });
-  const step = () =>
-    new Promise((resolve, reject) => {
-      paused = { resolve, reject };
-      proceed();
-    });
-  return {
-    step,
-    stop() {
-      isStopped = true;
-      return step().catch((error) => {
-        if (error !== STOPPED) throw error;
-      });
-    },
-  };
-}
+import { inSteps } from './steps';
 
 /** The real services on a wrong clock, with a sync that moves only when it is stepped. */
 export async function openTablet(world) {
@@ -51,7 +20,7 @@ export async function openTablet(world) {
 
     /** Resolves to whether the run goes on. */
     async step() {
-      tablet.run ??= inSteps((pace) =>
+      tablet.run ??= inSteps(world.dice, (pace) =>
         tablet.sync.synchronize(world.network.serverFor(tablet, pace), {
           pace,
           adopt: tablet.hasConsented,

@@ -1,4 +1,4 @@
-import type { SyncRecord } from '@/contract/record';
+import type { SyncRecord } from './record';
 
 export type Version = Pick<SyncRecord, 'generation' | 'updatedAt' | 'rev'>;
 

@@ -13,12 +13,12 @@ export const PURGE_AFTER_MS = 30 * 24 * 60 * 60 * 1000;
 const markSchema = z.string().max(512);
 
 /** A tablet's random name for the pushes that it makes between two pulls. */
-const batchIdSchema = z.guid();
+const roundIdSchema = z.guid();
 
 /** Records stay unchecked here, so that one bad record is rejected alone. */
 export const pushRequestSchema = z.object({
   mark: markSchema.nullish(),
-  batchId: batchIdSchema.optional(),
+  roundId: roundIdSchema.optional(),
   records: z.array(z.unknown()),
 });
 
@@ -30,12 +30,12 @@ export const pushReplySchema = z.object({
 export const pullQuerySchema = z.object({
   since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
   mark: markSchema.optional(),
-  batchId: batchIdSchema.optional(),
+  roundId: roundIdSchema.optional(),
 });
 
 export const pullReplySchema = z.object({
   records: z.array(recordSchema),
-  /** In place of `records`, the ids of ones that are just as the query's batch sent them. */
+  /** In place of `records`, the ids of ones that are just as the query's round sent them. */
   echoes: z.array(z.string()).optional(),
   /** The last receipt time in this page, in microseconds. `Date` would round it. */
   since: z.string(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { denseNotes, writeBackupFile } from '@/test/support/backupFile';
 import { inkColors, paper } from '@/theme/paper';
-import { exportBackup } from './support/backup';
+import { exportBackup, importBackup } from './support/backup';
 import { test as base, expect } from './support/fixtures';
 import { button, handOn, newNote } from './support/hand';
 import { expectColor } from './support/paper';
@@ -40,6 +41,12 @@ async function inSettings(page, work) {
   await work();
   await expect(button(page, 'Sign in with Test login')).toBeVisible();
   await button(page, 'Back').click();
+}
+
+/** From the note list. */
+async function contentsOf(page) {
+  const { exportedAt: _, strokes, ...rest } = await exportBackup(page);
+  return { ...rest, strokes: strokes.sort((a, b) => a.id.localeCompare(b.id)) };
 }
 
 async function addTag(page, name) {
@@ -100,10 +107,39 @@ test('two tablets ink one page offline, then show the same ink, tags and correct
 
   const [mine, theirs] = await onBoth(async (tablet) => {
     await button(tablet, 'Back').click();
-    const { exportedAt: _, strokes, ...rest } = await exportBackup(tablet);
-    return { ...rest, strokes: new Set(strokes) };
+    return contentsOf(tablet);
   });
-  expect(mine.strokes.size).toBe(3);
+  expect(mine.strokes).toHaveLength(3);
+  expect(theirs).toEqual(mine);
+});
+
+test('a large first upload outlasts a lost push, and reaches the other tablet whole', async ({
+  page,
+  other,
+}, { outputDir }) => {
+  test.slow();
+  const login = randomUUID();
+  const file = `${outputDir}/notes.json`;
+  await writeBackupFile(file, denseNotes(6, 3));
+  await page.goto('/');
+  await importBackup(page, file);
+
+  let pushes = 0;
+  await page.route('**/sync/push', async (route) => {
+    pushes += 1;
+    if (pushes !== 5) return route.continue();
+    await expect(page.getByText(/^Sending your notes: [\d,]+ pen strokes so far$/)).toBeVisible();
+    await route.abort();
+  });
+  await signIn(page, login);
+  await expectStatus(page, 'offline');
+  await expectStatus(page, 'synced');
+
+  await other.goto('/');
+  await signIn(other, login);
+  await expectStatus(other, 'synced');
+  const [mine, theirs] = await Promise.all([page, other].map(contentsOf));
+  expect(mine.strokes).toHaveLength(6300);
   expect(theirs).toEqual(mine);
 });
 

@@ -1,18 +1,18 @@
 import type { SyncRecord } from '@/contract/record';
 import type { PullQuery, PullReply, PushReply } from '@/contract/sync';
 
-export interface PushPart {
+export interface Push {
   mark: string;
-  batchId: string;
+  roundId: string;
   records: SyncRecord[];
 }
 
 /** One account on the sync server. Every call that fails rejects with a `SyncFailure`. */
 export interface SyncServer {
   /** The most records that one push may carry. */
-  readonly pushLimit: number;
+  readonly batchLimit: number;
   pull(query: PullQuery): Promise<PullReply>;
-  push(part: PushPart): Promise<PushReply>;
+  push(request: Push): Promise<PushReply>;
   eraseAccount(): Promise<void>;
 }
 

@@ -83,7 +83,7 @@ export const httpServer =
     }
 
     return {
-      pushLimit: MAX_BATCH_RECORDS,
+      batchLimit: MAX_BATCH_RECORDS,
 
       async pull(query) {
         return read(pageSchema, await send('GET', `pull?${new URLSearchParams(query)}`));

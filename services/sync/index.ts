@@ -1,10 +1,11 @@
 import type { Pace } from '@/lib/pace';
 import type { CoreServices } from '../core';
 import { rewindCursor } from './cursor';
-import { type SyncOptions, synchronize } from './engine';
+import { synchronize } from './engine';
 import { unpark } from './outbox';
 import { purgeWithoutAccount } from './purge';
 import type { Surroundings } from './Surroundings';
+import type { SyncOptions } from './SyncOptions';
 import type { SyncServer } from './SyncServer';
 import { createSessions, type SyncBackend } from './session';
 

@@ -9,8 +9,8 @@ import { AMONG_VERSIONS, type RecordVersion, versionsOf } from './idList';
 const TURNS = { ink: 1, deletedPages: 2, deletedNotes: 3 };
 const ROWS_AT_ONCE = 1000;
 
-/** After this many pushes, a long upload stops to hear from the other tablets. */
-export const PARTS_IN_A_BATCH = 10;
+/** After this many, a long upload stops to hear from the other tablets. */
+export const BATCHES_IN_A_ROUND = 10;
 
 /** The first unsent records that meet `condition` and fit in one push; never fewer than one. */
 const unsentWhere = (condition: string) => `SELECT place, pushTurn, ${RECORD_COLUMNS} FROM (
@@ -41,31 +41,31 @@ const INK_AFTER = unsentWhere(`pushTurn = ${TURNS.ink} AND rowid > ?`);
 
 type Queued = SyncRecord & { place: number; pushTurn: number };
 
-async function firstPart(sql: Sql, limit: number) {
+async function firstBatch(sql: Sql, limit: number) {
   for (const queue of QUEUES) {
-    const part = await sql.all<Queued>(queue, [limit]);
-    if (part.length > 0) return part;
+    const batch = await sql.all<Queued>(queue, [limit]);
+    if (batch.length > 0) return batch;
   }
   return [];
 }
 
-/** Parts may arrive in any order, so only ink follows ink: it must not overtake its page. */
-const partAfter = async (sql: Sql, previous: Queued[], limit: number) =>
+/** Batches may arrive in any order, so only ink follows ink: it must not overtake its page. */
+const batchAfter = async (sql: Sql, previous: Queued[], limit: number) =>
   previous.every(({ pushTurn }) => pushTurn === TURNS.ink)
     ? sql.all<Queued>(INK_AFTER, [Math.max(...previous.map(({ place }) => place)), limit])
     : [];
 
-/** Each call of the result gives a part of the next batch, up to an empty one. No record comes twice. */
-export function readBatch(database: Database, limit: number): () => Promise<SyncRecord[]> {
-  let part: Queued[] = [];
-  let partsRead = 0;
+/** Gives the next round's batches, one a call, and then an empty one. No record comes twice. */
+export function readRound(database: Database, limit: number): () => Promise<SyncRecord[]> {
+  let batch: Queued[] = [];
+  let batchesRead = 0;
   return async () => {
-    if (partsRead === PARTS_IN_A_BATCH) return [];
-    part = await (partsRead === 0
-      ? database.transaction((sql) => firstPart(sql, limit))
-      : partAfter(database, part, limit));
-    partsRead += 1;
-    return part.map(({ place, pushTurn, ...record }) => record);
+    if (batchesRead === BATCHES_IN_A_ROUND) return [];
+    batch = await (batchesRead === 0
+      ? database.transaction((sql) => firstBatch(sql, limit))
+      : batchAfter(database, batch, limit));
+    batchesRead += 1;
+    return batch.map(({ place, pushTurn, ...record }) => record);
   };
 }
 

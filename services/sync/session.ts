@@ -56,9 +56,9 @@ export function createSessions({ reach, providers }: SyncBackend, { secrets, now
       }
 
       return {
-        pushLimit: reach(tokens.idToken, signal).pushLimit,
+        batchLimit: reach(tokens.idToken, signal).batchLimit,
         pull: (query) => call((to) => to.pull(query)),
-        push: (part) => call((to) => to.push(part)),
+        push: (request) => call((to) => to.push(request)),
         eraseAccount: () => call((to) => to.eraseAccount()),
       };
     }

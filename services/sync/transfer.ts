@@ -1,7 +1,7 @@
 import type { SyncRecord } from '@/contract/record';
 import type { PullQuery, PullReply, PushReply } from '@/contract/sync';
 import type { Pace } from '@/lib/pace';
-import type { PushPart, SyncServer } from './SyncServer';
+import type { Push, SyncServer } from './SyncServer';
 
 /** One crosses the network while the server stores the other. */
 const PUSHES_AT_ONCE = 2;
@@ -29,20 +29,23 @@ export async function pullPages(
   }
 }
 
-/** Sends one batch in parts, until `readPart` has no more. Any of them may arrive without the rest. */
-export async function pushParts(
+/** Pushes until `readBatch` gives an empty batch. Any of them may arrive without the rest. */
+export async function pushBatches(
   server: SyncServer,
-  heading: Omit<PushPart, 'records'>,
-  readPart: () => Promise<SyncRecord[]>,
+  heading: Omit<Push, 'records'>,
+  pace: Pace,
+  readBatch: () => Promise<SyncRecord[]>,
   onSent: (records: SyncRecord[], reply: PushReply) => void
 ) {
   const underWay: { records: SyncRecord[]; reply: Promise<PushReply> }[] = [];
   async function finish(count: number) {
     for (const { records, reply } of underWay.splice(0, count)) onSent(records, await reply);
   }
-  for (let records = await readPart(); records.length > 0; records = await readPart()) {
-    if (underWay.length === PUSHES_AT_ONCE) await finish(1);
+  for (;;) {
+    await pace();
+    const records = await readBatch();
+    if (records.length === 0) return finish(underWay.length);
+    if (underWay.length === PUSHES_AT_ONCE) await finish(1).then(pace);
     underWay.push({ records, reply: inBackground(server.push({ ...heading, records })) });
   }
-  await finish(underWay.length);
 }

@@ -52,17 +52,17 @@ test.each([
 
 test('pages end at the limit on echoes', async () => {
   const tablet = await signIn();
-  const batchId = randomUUID();
-  const parts = Array.from({ length: 6 }, () => records(500));
+  const roundId = randomUUID();
+  const batches = Array.from({ length: 6 }, () => records(500));
   await Promise.all(
-    parts.map((part) =>
-      tablet.send('POST', '/sync/push', JSON.stringify({ batchId, records: part }))
+    batches.map((batch) =>
+      tablet.send('POST', '/sync/push', JSON.stringify({ roundId, records: batch }))
     )
   );
-  const first = await tablet.send('GET', `/sync/pull?batchId=${batchId}`);
-  const second = await tablet.send('GET', `/sync/pull?batchId=${batchId}&since=${first.since}`);
+  const first = await tablet.send('GET', `/sync/pull?roundId=${roundId}`);
+  const second = await tablet.send('GET', `/sync/pull?roundId=${roundId}&since=${first.since}`);
   expect([first.echoes.length, first.more, second.more]).toEqual([2500, true, false]);
-  expect([...first.echoes, ...second.echoes].sort()).toEqual(sortedIds(parts.flat()));
+  expect([...first.echoes, ...second.echoes].sort()).toEqual(sortedIds(batches.flat()));
 });
 
 describe('a client that sends a time in milliseconds and no mark', () => {
@@ -92,7 +92,7 @@ test.each([
   'since=2027-02-30T00:00:00Z',
   'since=%00',
   'mark=a&mark=b',
-  'batchId=7',
+  'roundId=7',
 ])('refuses %s, naming the parameter', async (query) => {
   const pull = (await signIn()).send('GET', `/sync/pull?${query}`);
   await expect(pull).rejects.toThrow(`400 ${query.split('=')[0]}: `);

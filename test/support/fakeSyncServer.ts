@@ -34,9 +34,9 @@ export function createFakeServer(now = () => Date.now()) {
   }
 
   /** Keeps the rows in receipt order. */
-  function receive(rows, record, purgeAt, batchId = null) {
+  function receive(rows, record, purgeAt, roundId = null) {
     rows.delete(record.id);
-    rows.set(record.id, { record, purgeAt, batchId, receipt: ++receipts });
+    rows.set(record.id, { record, purgeAt, roundId, receipt: ++receipts });
   }
 
   function write(account, work) {
@@ -63,18 +63,18 @@ export function createFakeServer(now = () => Date.now()) {
       refuses: (_token) => false,
       rejects: (_record) => false,
       pageSize: MAX_BATCH_RECORDS,
-      pushLimit: MAX_BATCH_RECORDS,
+      batchLimit: MAX_BATCH_RECORDS,
     },
     /** Every call made through `reach`, as `{ call, token, request }`. */
     requests: [],
 
-    pull(name, { since = '0', mark = '', batchId = '' }) {
+    pull(name, { since = '0', mark = '', roundId = '' }) {
       const { rows, marks } = accountOf(name);
       const reset = !marks.includes(acceptMark(name, mark));
       const waiting = [...rows.values()].filter(({ receipt }) => reset || receipt > Number(since));
       const ahead = waiting.slice(0, fake.faults.pageSize);
       const firstNews = ahead.findIndex(
-        (row) => row.batchId !== batchId || row.record.body === null
+        (row) => row.roundId !== roundId || row.record.body === null
       );
       const echoes = firstNews < 0 ? ahead : ahead.slice(0, firstNews);
       const page = echoes.length > 0 ? echoes : ahead;
@@ -88,7 +88,7 @@ export function createFakeServer(now = () => Date.now()) {
       };
     },
 
-    push(name, { mark = '', batchId = null, records }) {
+    push(name, { mark = '', roundId = null, records }) {
       acceptMark(name, mark);
       const rejected = [];
       write(accountOf(name), (rows) => {
@@ -98,7 +98,7 @@ export function createFakeServer(now = () => Date.now()) {
           if (!fits || !isStorable(record) || fake.faults.rejects(record))
             rejected.push({ id: record.id, reason: 'Not accepted' });
           else if (!held || isNewer(record, held))
-            receive(rows, record, record.deletedAt ? now() + PURGE_AFTER_MS : Infinity, batchId);
+            receive(rows, record, record.deletedAt ? now() + PURGE_AFTER_MS : Infinity, roundId);
         }
       });
       return { rejected };
@@ -120,7 +120,7 @@ export function createFakeServer(now = () => Date.now()) {
         return fake[call](token.split(' ')[0], request);
       };
       return {
-        pushLimit: fake.faults.pushLimit,
+        batchLimit: fake.faults.batchLimit,
         pull: answer('pull'),
         push: answer('push'),
         eraseAccount: answer('eraseAccount'),

@@ -81,15 +81,15 @@ describe.each([
     expect((await pullAfter(cursor)).records).toEqual([{ ...held, rev: 'c' }]);
   });
 
-  test("echoes a batch's records to its sender by id, and gives others the whole", async () => {
-    const batchId = randomUUID();
+  test("echoes a round's records to its sender by id, and gives others the whole", async () => {
+    const roundId = randomUUID();
     const sent = records(3);
-    await account.push({ batchId, records: sent.slice(0, 2) });
-    await account.push({ batchId, records: sent.slice(2) });
-    const whole = await account.pull({ batchId: randomUUID() });
+    await account.push({ roundId, records: sent.slice(0, 2) });
+    await account.push({ roundId, records: sent.slice(2) });
+    const whole = await account.pull({ roundId: randomUUID() });
     expect(whole.records).toEqual(sent);
     expect(await account.pull({})).toEqual(whole);
-    expect(await account.pull({ batchId })).toEqual({
+    expect(await account.pull({ roundId })).toEqual({
       ...whole,
       records: [],
       echoes: sent.map(({ id }) => id),
@@ -97,14 +97,14 @@ describe.each([
   });
 
   test('stops echoing at a record from elsewhere', async () => {
-    const batchId = randomUUID();
+    const roundId = randomUUID();
     const [first, theirs, last] = records(3);
-    await account.push({ batchId, records: [first] });
+    await account.push({ roundId, records: [first] });
     await account.push({ records: [theirs] });
-    await account.push({ batchId, records: [last] });
-    const { since, mark, ...page } = await account.pull({ batchId });
+    await account.push({ roundId, records: [last] });
+    const { since, mark, ...page } = await account.pull({ roundId });
     expect(page).toMatchObject({ records: [], echoes: [first.id], more: true });
-    expect(await account.pull({ since, mark, batchId })).toMatchObject({
+    expect(await account.pull({ since, mark, roundId })).toMatchObject({
       records: [theirs, last],
       more: false,
     });
@@ -115,13 +115,13 @@ describe.each([
     ['has been replaced since', [], {}, [{ generation: 1 }], { generation: 1 }],
     ['has no body', [], { body: null }, [], { body: null }],
   ])('does not echo a record that %s', async (_what, before, own, after, held) => {
-    const batchId = randomUUID();
+    const roundId = randomUUID();
     const stroke = record();
     const versions = (changes) => changes.map((change) => ({ ...stroke, ...change }));
     await account.push({ records: versions(before) });
-    await account.push({ batchId, records: versions([own]) });
+    await account.push({ roundId, records: versions([own]) });
     await account.push({ records: versions(after) });
-    const page = await account.pull({ batchId });
+    const page = await account.pull({ roundId });
     expect([page.records, page.echoes]).toEqual([versions([held]), undefined]);
   });
 

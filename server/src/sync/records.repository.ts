@@ -11,7 +11,7 @@ export class RecordsRepository {
    * Stores each record that beats the row it meets. No id may be repeated. Receipts count up from
    * `first` in the records' order.
    */
-  async merge(sql: Sql, account: string, sent: Columns, first: Receipt, batchId?: string) {
+  async merge(sql: Sql, account: string, sent: Columns, first: Receipt, roundId?: string) {
     // In a select list unnest streams its rows. In FROM it would first copy every body.
     const [written] = await sql<{ count: number; last: Receipt | null }>(
       `WITH sent (id, kind, parent_id, updated_at, rev, deleted_at, body, generation, ink_seen, place)
@@ -20,14 +20,14 @@ export class RecordsRepository {
            unnest($9::text[]), unnest($10::text[]), unnest($11::text[]), unnest($12::int[]),
            unnest($13::int[]), generate_subscripts($5::text[], 1)
        ), written AS (
-         INSERT INTO records AS held (account, receipt, purge_at, batch_id,
+         INSERT INTO records AS held (account, receipt, purge_at, round_id,
            id, kind, parent_id, generation, updated_at, rev, deleted_at, ink_seen, body)
          SELECT
            $1::uuid, $2::bigint + place - 1, CASE WHEN deleted_at IS NOT NULL THEN $3::bigint END,
            $4::uuid, id, kind, parent_id, generation, updated_at, rev, deleted_at, ink_seen, body
          FROM sent
          ON CONFLICT (account, id) DO UPDATE SET
-           receipt = excluded.receipt, purge_at = excluded.purge_at, batch_id = excluded.batch_id,
+           receipt = excluded.receipt, purge_at = excluded.purge_at, round_id = excluded.round_id,
            generation = excluded.generation, updated_at = excluded.updated_at, rev = excluded.rev,
            deleted_at = excluded.deleted_at, ink_seen = excluded.ink_seen, body = excluded.body
          WHERE (excluded.generation, excluded.updated_at, excluded.rev)
@@ -41,7 +41,7 @@ export class RecordsRepository {
         account,
         first,
         first + toMicroseconds(PURGE_AFTER_MS),
-        batchId,
+        roundId,
         ...sent.fixed,
         ...sent.changing,
       ]
@@ -61,18 +61,18 @@ export class RecordsRepository {
     return rows.map(({ id }) => id);
   }
 
-  /** The run of records after `since`, if there is one, that are just as the batch sent them. */
-  async readEchoes(sql: Sql, account: string, since: Receipt, batchId: string) {
+  /** The run of records after `since`, if there is one, that are just as the round sent them. */
+  async readEchoes(sql: Sql, account: string, since: Receipt, roundId: string) {
     const rows = await sql<{ echoes: string[]; last: Receipt }>(
       `WITH ahead AS (
-         SELECT id, receipt, batch_id IS DISTINCT FROM $3 OR body IS NULL AS is_news
+         SELECT id, receipt, round_id IS DISTINCT FROM $3 OR body IS NULL AS is_news
          FROM records WHERE account = $1 AND receipt > $2
          ORDER BY receipt LIMIT $4
        )
        SELECT json_agg(id) AS echoes, max(receipt) AS last
        FROM ahead WHERE (receipt >= (SELECT min(receipt) FROM ahead WHERE is_news)) IS NOT TRUE
        HAVING count(*) > 0`,
-      [account, since, batchId, MAX_ECHOES]
+      [account, since, roundId, MAX_ECHOES]
     );
     return rows.at(0);
   }

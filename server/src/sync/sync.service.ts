@@ -18,7 +18,7 @@ export class SyncService {
     private readonly records: RecordsRepository
   ) {}
 
-  push(account: string, { mark, batchId, records }: PushRequest): Promise<PushReply> {
+  push(account: string, { mark, roundId, records }: PushRequest): Promise<PushReply> {
     const { valid, invalid, winners } = screenBatch(records);
     // Before the lock, for which the tablet's next push is already waiting.
     const columns = toColumns(winners);
@@ -27,7 +27,7 @@ export class SyncService {
       acceptMark(mark, state);
 
       const first = receiptAfter(state.newestReceipt);
-      const { count, last } = await this.records.merge(sql, account, columns, first, batchId);
+      const { count, last } = await this.records.merge(sql, account, columns, first, roundId);
       if (last !== null) await this.accounts.advance(sql, account, last);
 
       const misfits =
@@ -36,7 +36,7 @@ export class SyncService {
     });
   }
 
-  pull(account: string, { since, mark, batchId }: PullQuery): Promise<PullReply> {
+  pull(account: string, { since, mark, roundId }: PullQuery): Promise<PullReply> {
     return this.database.snapshot(async (sql) => {
       const state = await this.accounts.read(sql, account);
       const reset = !(await this.accounts.hasReached(sql, state, acceptMark(mark, state)));
@@ -46,7 +46,7 @@ export class SyncService {
         sql,
         state,
         from,
-        batchId
+        roundId
       );
       const more = last < state.newestReceipt;
       return { ...page, since: receiptToIso(last), more, mark: writeMark(state), reset };
@@ -61,15 +61,15 @@ export class SyncService {
     });
   }
 
-  /** A page holds echoes for as long as the batch's own records come next, and otherwise records. */
+  /** A page holds echoes for as long as the round's own records come next, and otherwise records. */
   private async readPage(
     sql: Sql,
     { account, newestReceipt }: AccountState,
     from: Receipt,
-    batchId?: string
+    roundId?: string
   ): Promise<Pick<PullReply, 'records' | 'echoes'> & { last?: Receipt }> {
     if (from >= newestReceipt) return { records: [] };
-    const run = batchId && (await this.records.readEchoes(sql, account, from, batchId));
+    const run = roundId && (await this.records.readEchoes(sql, account, from, roundId));
     return run ? { records: [], ...run } : this.records.readPage(sql, account, from);
   }
 }

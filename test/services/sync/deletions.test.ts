@@ -88,7 +88,7 @@ test('a deletion is sent only after the ink that it counted', async () => {
   await b.write(pageId, 'unseen');
   await a.write(pageId, 'counted');
   await a.library.notes.delete(noteId);
-  server.faults.pushLimit = 1;
+  server.faults.batchLimit = 1;
   await a.syncUntilFirst('up');
   passPurge();
   await syncInTurn(b, a, b);

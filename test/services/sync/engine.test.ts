@@ -79,7 +79,7 @@ describe('a long upload', () => {
     const note = await sharedNote();
     const { a, server, pageId } = note;
     for (let count = 0; count < 25; count++) await a.write(pageId, `s${count}`);
-    server.faults.pushLimit = 1;
+    server.faults.batchLimit = 1;
     pushesTo(server);
     const reached = server.reach('main');
     const syncThrough = (meddle) =>
@@ -123,7 +123,7 @@ describe('a long upload', () => {
     const { a, b, server, noteId, syncThrough } = await withBacklog();
     const cut = new SyncFailure('unreachable');
     const losing = syncThrough(({ push }) => ({
-      push: (part) => (part.records[0].id === 's21' ? Promise.reject(cut) : push(part)),
+      push: (batch) => (batch.records[0].id === 's21' ? Promise.reject(cut) : push(batch)),
     }));
     await expect(losing).rejects.toBe(cut);
     pushesTo(server);
@@ -136,10 +136,10 @@ describe('a long upload', () => {
     const { a, server, syncThrough } = await withBacklog();
     await a.library.notes.create('Lent', 'medium');
     const losing = syncThrough(({ push }) => ({
-      push: (part) =>
-        part.records[0].kind === 'page'
+      push: (batch) =>
+        batch.records[0].kind === 'page'
           ? Promise.reject(new SyncFailure('unreachable'))
-          : push(part),
+          : push(batch),
     }));
     await expect(losing).rejects.toThrow('unreachable');
     expect(
@@ -154,7 +154,7 @@ describe('a long upload', () => {
     const misled = syncThrough(({ pull }) => ({
       pull: async (query) => ({
         ...(await pull(query)),
-        ...(query.batchId && { echoes: ['unknown'] }),
+        ...(query.roundId && { echoes: ['unknown'] }),
       }),
     }));
     await expect(misled).rejects.toMatchObject({ reason: 'server' });

@@ -81,7 +81,7 @@ describe('a token', () => {
         (it) => it.token === token && it.request.records?.[0].kind === 'stroke'
       );
     Object.assign(server.faults, {
-      pushLimit: 1,
+      batchLimit: 1,
       delayMs: 10,
       refuses: (token) => token === 'main' && inkPushedWith(token).length > 0,
     });

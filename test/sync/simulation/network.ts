@@ -3,7 +3,7 @@ import { SyncFailure } from '@/lib/sync/failure';
 
 /** What lies between the tablets and the server. While `isRough`, it loses and delays things. */
 export function createNetwork({ dice, server, ledger }) {
-  const pushLimit = dice.pick([1, 2, 5, 500, 500]);
+  const batchLimit = dice.pick([1, 2, 5, 500, 500]);
   const late = new Set();
   /** By tablet and account, the server's clock when uploads were last known to be allowed. */
   const allowed = new Map();
@@ -41,7 +41,7 @@ export function createNetwork({ dice, server, ledger }) {
         return reply;
       }
       return {
-        pushLimit,
+        batchLimit,
         pull: (query) => cross(() => deliverPull(tablet, account, query), false),
         push: (request) => cross(() => deliverPush(tablet, account, request), true),
       };

@@ -5,6 +5,7 @@ import { PressArea } from '@/components/ui/PressArea';
 import { Text } from '@/components/ui/Text';
 import { toggleState } from '@/components/ui/toggleState';
 import type { BookCode } from '@/contract/passage';
+import { clamp } from '@/lib/clamp';
 import {
   DRAFT_FIELDS,
   type Draft,
@@ -13,7 +14,6 @@ import {
   pressKey,
 } from '@/lib/references/draft';
 import { BOOKS, bookOrder } from '@/lib/scripture/books';
-import { clamp } from '@/lib/stage/camera';
 import { t } from '@/locales';
 import { themedStyles, useLayout } from '@/theme/recipes';
 import { radius, size, space } from '@/theme/tokens';

@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { clamp } from '@/lib/stage/camera';
+import { clamp } from '@/lib/clamp';
 import { t } from '@/locales';
 import type { InkHit, NoteHit } from '@/services/search/hits';
 import { themedStyles, useLayout } from '@/theme/recipes';

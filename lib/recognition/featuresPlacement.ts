@@ -1,4 +1,5 @@
 import { POINT_SIZE, type Points, type Trace } from '@/lib/ink/points';
+import { clamp } from '../clamp';
 import { bandOf, momentsOf } from './band';
 import { COLUMNS_PER_STEP, ROWS } from './featuresShape';
 
@@ -63,7 +64,7 @@ export function placeLine(traces: readonly Trace[]): PlacedLine {
 
   const climb = extents.reduce((sum, extent) => sum + extent.climb, 0);
   const cramping = (MIN_COLUMNS_PER_CLIMB * climb) / (COLUMNS_PER_HEIGHT * (width || 1));
-  const columns = (COLUMNS_PER_HEIGHT * Math.min(Math.max(1, cramping), MAX_WIDENING)) / height;
+  const columns = (COLUMNS_PER_HEIGHT * clamp(cramping, 1, MAX_WIDENING)) / height;
   const rows = ROWS_PER_HEIGHT / height;
   const offset = PADDING_STEPS * COLUMNS_PER_STEP - start * columns;
   const stepAt = (along: number) => (along * columns + offset) / COLUMNS_PER_STEP;

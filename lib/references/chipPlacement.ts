@@ -2,7 +2,7 @@ import type { Box } from '@/contract/bodies';
 import { boxesOverlap } from '@/lib/ink/box';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '@/lib/ink/page';
 import type { Stroke } from '@/lib/ink/stroke';
-import { clamp } from '@/lib/stage/camera';
+import { clamp } from '../clamp';
 import { inkedSpots } from './inkedSpots';
 
 /** Everything here is in page units. */

@@ -1,4 +1,5 @@
 import type { Box } from '@/contract/bodies';
+import { clamp } from '../clamp';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../ink/page';
 import type { Drag } from './contacts';
 
@@ -23,11 +24,6 @@ const MAX_ZOOM = 4;
 const WIDEST_PAGE = 976;
 /** Points under the last page, where Add page sits. */
 const FOOTER = 160;
-
-export function clamp(value: number, low: number, high: number): number {
-  'worklet';
-  return Math.max(low, Math.min(high, value));
-}
 
 function marginOf(camera: Camera): number {
   'worklet';

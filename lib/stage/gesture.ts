@@ -1,7 +1,8 @@
+import { clamp } from '../clamp';
 import { eraserRadius } from '../ink/erasing';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../ink/page';
 import { POINT_SIZE } from '../ink/points';
-import { clamp, pageAt, pageCorner, scaleOf } from './camera';
+import { pageAt, pageCorner, scaleOf } from './camera';
 import type { Contact } from './contacts';
 import { extendInk, finishInk } from './inking';
 import { edgeAt, ontoEdge } from './ruler';

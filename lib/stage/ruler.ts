@@ -1,4 +1,5 @@
-import { type Camera, clamp } from './camera';
+import { clamp } from '../clamp';
+import type { Camera } from './camera';
 import type { Drag } from './contacts';
 
 /** It lies on the glass, so its centre and length are in points on the canvas. */

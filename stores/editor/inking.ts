@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { boxOfPoints } from '@/lib/ink/box';
 import { type Sweep, strokesSwept } from '@/lib/ink/erasing';
 import { strokesLassoed } from '@/lib/ink/lasso';
@@ -83,7 +84,7 @@ export function createInkCommands({ state, services, core }: EditorParts, commit
       editSelection((strokes) => {
         const { x, y, w, h } = boxOfStrokes(strokes);
         const offset = (before: number, after: number) =>
-          after >= COPY_OFFSET ? COPY_OFFSET : -Math.max(0, Math.min(before, COPY_OFFSET));
+          after >= COPY_OFFSET ? COPY_OFFSET : -clamp(before, 0, COPY_OFFSET);
         const dx = offset(x, PAGE_WIDTH - x - w);
         const dy = offset(y, PAGE_HEIGHT - y - h);
         return strokes.map((stroke) => ({ ...moveStroke(stroke, dx, dy), ...newIdentity() }));

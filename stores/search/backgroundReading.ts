@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '@/services';
+import { createAlarm } from '../alarm';
 import type { CoreStores } from '../core';
 import type { Reader } from '../references/reader';
-import { createAlarm } from '../sync/alarm';
 
 /** Lets a screen finish opening first, and a burst of synced records share one look at the backlog. */
 const IDLE_MS = 1000;

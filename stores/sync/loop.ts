@@ -3,8 +3,8 @@ import { backoffMs } from '@/lib/sync/backoff';
 import { SyncFailure } from '@/lib/sync/failure';
 import type { Services } from '@/services';
 import type { Session } from '@/services/sync/session';
+import { createAlarm } from '../alarm';
 import type { CoreStores } from '../core';
-import { createAlarm } from './alarm';
 import { isQuestion, type SyncProgress, type SyncStatus } from './status';
 
 export const POLL_MS = 4000;

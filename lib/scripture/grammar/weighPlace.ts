@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { mayExist, type Place } from '../place';
 import type { Label } from './labels';
 
@@ -39,5 +40,5 @@ export function weighPlace(place: Place, { earlier, label, numbers }: Listing): 
   const endsAtStart = stretch === 0 && numbers.includes('-');
   if (place.book !== 'PSA' && NINETY_OR_MORE.test(numbers)) return weight * WEIGHT.farOutside;
   if (endsAtStart || !mayExist(place)) return weight * WEIGHT.outsideCanon;
-  return weight / Math.max(1, Math.min(stretch, MOST_STRETCH));
+  return weight / clamp(stretch, 1, MOST_STRETCH);
 }

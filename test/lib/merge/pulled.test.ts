@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { isNewer } from '@/contract/order';
+import { recordSchema } from '@/contract/record';
 import { restamp } from '@/lib/merge/automatic';
 import { editRecord } from '@/lib/merge/edit';
 import { mergePulled } from '@/lib/merge/pulled';
@@ -26,11 +27,30 @@ test('a pull leaves the newer version, with a body if either side had one', () =
   });
 });
 
-test("an automatic write beats its original, and loses to a user's edit of it on any clock", () => {
-  holds(version, fc.nat(), fc.uuid(), fc.uuid(), (original, seconds, rev, automaticRev) => {
-    const automatic = restamp(original, automaticRev);
-    const edit = { kind: 'stroke', id: original.id, parentId: 'page' };
-    const edited = editRecord(original, edit, { now: seconds * 1000, rev, inkSeen: null });
-    expect([isNewer(automatic, original), isNewer(edited, automatic)]).toEqual([true, true]);
-  });
+test("each automatic write beats the last, and loses to a user's edit of the original on any clock", () => {
+  holds(
+    version,
+    fc.nat(),
+    fc.uuid(),
+    fc.array(fc.uuid()),
+    (original, seconds, rev, automaticRevs) => {
+      const edit = { kind: 'stroke', id: original.id, parentId: 'page' };
+      const edited = editRecord(original, edit, { now: seconds * 1000, rev, inkSeen: null });
+      let last = original;
+      for (const automaticRev of automaticRevs) {
+        const next = restamp(last, automaticRev);
+        expect([isNewer(next, last), isNewer(edited, next)]).toEqual([true, true]);
+        last = next;
+      }
+    }
+  );
+});
+
+test('automatic writes stay valid records, however many follow each other', () => {
+  let last = record();
+  for (const rev of fc.sample(fc.uuid(), { seed: 1, numRuns: 300 })) {
+    const next = recordSchema.parse(restamp(last, rev));
+    expect(isNewer(next, last)).toBe(true);
+    last = next;
+  }
 });

@@ -167,3 +167,23 @@ describe('a tablet purges by itself', () => {
     expect(await a.inkOf(noteId)).toEqual(['first']);
   });
 });
+
+test('a move made offline outlasts repeated refills of ink from a fast clock', async () => {
+  const { a, b, addTablet, noteId, pageId, passPurge } = await sharedNote({
+    clockErrorOfA: 400 * DAY,
+  });
+  const away = await addTablet();
+  await away.syncNow();
+  await away.editStroke('first', { body: inkBody(700) });
+  const moved = away.row('first');
+
+  for (let refills = 0; refills < 3; refills++) {
+    await b.write(pageId);
+    await a.library.notes.delete(noteId);
+    await a.syncNow();
+    passPurge();
+    await syncInTurn(b, a);
+  }
+  await syncInTurn(away, a, b);
+  for (const tablet of [a, b, away]) expect(tablet.row('first')).toEqual(moved);
+});

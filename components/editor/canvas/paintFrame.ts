@@ -9,7 +9,7 @@ import {
   StrokeCap,
 } from '@shopify/react-native-skia';
 import { eraserRadius } from '@/lib/ink/erasing';
-import { OUTLINE_SCALE } from '@/lib/ink/outline';
+import { type Nib, OUTLINE_SCALE, outlineOf } from '@/lib/ink/outline';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '@/lib/ink/page';
 import { POINT_SIZE } from '@/lib/ink/points';
 import { HIGHLIGHTER_OPACITY } from '@/lib/ink/stroke';
@@ -25,6 +25,13 @@ export interface Pictures {
   pages: Partial<Record<string, SkPicture>>;
   selection: SkPicture | null;
 }
+
+const PEN: Nib = { tool: 'pen', shapeKind: null, width: 3 };
+/** A dot and a hook, as Skia draws convex and concave shapes by different means. */
+const PRACTICE_MARKS = [
+  [0, 0, 0.5, 0],
+  [0, 0, 0.5, 0, 12, 4, 0.5, 0, 16, 16, 0.5, 0],
+].map((points) => ({ nib: PEN, color: paper.sheet, outline: outlineOf(points, PEN) }));
 
 function paintPath(canvas: SkCanvas, data: string, prepare: (paint: SkPaint) => void) {
   'worklet';
@@ -85,6 +92,17 @@ function paintGesture(canvas: SkCanvas, gesture: Gesture) {
   }
 }
 
+/** Unseen ink at the middle of the view, so that the first stroke need not wait for its shaders. */
+function warmUpInk(canvas: SkCanvas, { camera, pageIds }: Stage, pageId: string) {
+  'worklet';
+  const corner = pageCorner(camera, pageIds.indexOf(pageId));
+  const scale = scaleOf(camera);
+  canvas.save();
+  canvas.translate((camera.width / 2 - corner.x) / scale, (camera.height / 2 - corner.y) / scale);
+  for (const mark of PRACTICE_MARKS) paintWetInk(canvas, mark);
+  canvas.restore();
+}
+
 function paintPage(canvas: SkCanvas, stage: Stage, pictures: Pictures, pageId: string) {
   'worklet';
   const { selection, gesture, kit } = stage;
@@ -92,6 +110,7 @@ function paintPage(canvas: SkCanvas, stage: Stage, pictures: Pictures, pageId: s
   canvas.clipRect({ x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT }, ClipOp.Intersect, false);
   canvas.drawColor(Skia.Color(paper.sheet));
   const dry = pictures.pages[pageId];
+  if (dry && stage.strokesMade === 0 && !gesture) warmUpInk(canvas, stage, pageId);
   if (dry) canvas.drawPicture(dry);
   for (const ink of stage.wet) if (ink.pageId === pageId) paintWetInk(canvas, ink);
   if (gesture?.pageId === pageId) paintGesture(canvas, gesture);

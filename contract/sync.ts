@@ -5,7 +5,9 @@ import { recordSchema } from './record';
 export const MAX_BATCH_RECORDS = 500;
 export const MAX_BATCH_BYTES = 1024 * 1024;
 export const MAX_BODY_BYTES = 256 * 1024;
-export const MAX_ECHOES = 2500;
+
+/** A tablet stores this many in about the time that a page of records takes. */
+export const MAX_ECHOES = 1000;
 
 /** How long a deleted record keeps its body. */
 export const PURGE_AFTER_MS = 30 * 24 * 60 * 60 * 1000;

@@ -53,7 +53,7 @@ test.each([
 test('pages end at the limit on echoes', async () => {
   const tablet = await signIn();
   const roundId = randomUUID();
-  const batches = Array.from({ length: 6 }, () => records(500));
+  const batches = Array.from({ length: 3 }, () => records(500));
   await Promise.all(
     batches.map((batch) =>
       tablet.send('POST', '/sync/push', JSON.stringify({ roundId, records: batch }))
@@ -61,7 +61,7 @@ test('pages end at the limit on echoes', async () => {
   );
   const first = await tablet.send('GET', `/sync/pull?roundId=${roundId}`);
   const second = await tablet.send('GET', `/sync/pull?roundId=${roundId}&since=${first.since}`);
-  expect([first.echoes.length, first.more, second.more]).toEqual([2500, true, false]);
+  expect([first.echoes.length, first.more, second.more]).toEqual([1000, true, false]);
   expect([...first.echoes, ...second.echoes].sort()).toEqual(sortedIds(batches.flat()));
 });
 

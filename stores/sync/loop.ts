@@ -80,6 +80,8 @@ export function startSyncLoop(
     );
     clearTimeout(slow);
     if (signal.aborted) return;
+    // A failed call may have left another under way.
+    halt();
     running = null;
     if (outcome instanceof SyncFailure) fail(outcome);
     else succeed(outcome);

@@ -59,6 +59,8 @@ test('a tablet that signs out in the middle of a pull goes on to purge by itself
 
 describe('a token', () => {
   const renewalIn = (ms) => ({ refreshToken: 'refresh', dueAt: Date.now() + ms });
+  const inkPushedWith = ({ requests }, token) =>
+    requests.filter((it) => it.token === token && it.request.records?.[0].kind === 'stroke');
 
   test.each([
     ['when it falls due', 1000, () => false],
@@ -76,18 +78,14 @@ describe('a token', () => {
   test('is renewed once when two pushes are refused together', async () => {
     const { core, server, provider, state } = await withSyncedNote(renewalIn(DAY));
     provider.renew.mockResolvedValue({ idToken: 'main renewed', renewal: renewalIn(DAY) });
-    const inkPushedWith = (token) =>
-      server.requests.filter(
-        (it) => it.token === token && it.request.records?.[0].kind === 'stroke'
-      );
     Object.assign(server.faults, {
       batchLimit: 1,
       delayMs: 10,
-      refuses: (token) => token === 'main' && inkPushedWith(token).length > 0,
+      refuses: (token) => token === 'main' && inkPushedWith(server, token).length > 0,
     });
     await saveNote(core, { pages: [scribbles(2)] });
     await pass(POLL_MS);
-    expect(inkPushedWith('main')).toHaveLength(2);
+    expect(inkPushedWith(server, 'main')).toHaveLength(2);
     expect(provider.renew).toHaveBeenCalledTimes(1);
     expect(state().status).toBe('synced');
   });
@@ -108,6 +106,28 @@ describe('a token', () => {
       return { idToken: 'main renewed' };
     });
     await pass(POLL_MS);
+    expect((await launch(app)).state().status).toBe('off');
+  });
+
+  test('is neither stored nor used after a sign-out by a push that outlived its failed twin', async () => {
+    const app = await withSyncedNote(renewalIn(DAY));
+    const { core, server, provider } = app;
+    let answered = 0;
+    function refuses() {
+      if (inkPushedWith(server, 'main').length === 0) return false;
+      if (answered++ === 0) throw new SyncFailure('server');
+      return true;
+    }
+    Object.assign(server.faults, { batchLimit: 1, delayMs: 10, refuses });
+    provider.renew.mockImplementation(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      await app.state().signOut();
+      return { idToken: 'main renewed' };
+    });
+    await saveNote(core, { pages: [scribbles(2)] });
+    await pass(POLL_MS);
+    expect(provider.renew).toHaveBeenCalledTimes(1);
+    expect(inkPushedWith(server, 'main renewed')).toEqual([]);
     expect((await launch(app)).state().status).toBe('off');
   });
 

@@ -3,16 +3,19 @@ import { textArray } from '../database/text-array';
 
 export type Columns = ReturnType<typeof toColumns>;
 
-/** Records as one array parameter for each field. */
-export function toColumns(records: SyncRecord[]) {
-  const column = <Field extends keyof SyncRecord>(field: Field) =>
-    records.map((record) => record[field]);
-  return {
-    fixed: (['id', 'kind', 'parentId'] as const).map(column).map(textArray),
-    changing: [
-      ...(['updatedAt', 'rev', 'deletedAt', 'body'] as const).map(column).map(textArray),
-      column('generation'),
-      column('inkSeen'),
-    ],
-  };
-}
+type TextField = Exclude<keyof SyncRecord, 'generation' | 'inkSeen'>;
+
+const textColumns = (records: SyncRecord[], fields: TextField[]) =>
+  fields.map((field) => textArray(records.map((record) => record[field])));
+
+/** The fields that no edit changes, as one array parameter each. */
+export const fixedColumns = (records: SyncRecord[]) =>
+  textColumns(records, ['id', 'kind', 'parentId']);
+
+/** Every field, as one array parameter each. */
+export const toColumns = (records: SyncRecord[]) => [
+  ...fixedColumns(records),
+  ...textColumns(records, ['updatedAt', 'rev', 'deletedAt', 'body']),
+  records.map(({ generation }) => generation),
+  records.map(({ inkSeen }) => inkSeen),
+];

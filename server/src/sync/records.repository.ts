@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { SyncRecord } from '@/contract/record';
 import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS, MAX_ECHOES, PURGE_AFTER_MS } from '@/contract/sync';
 import type { Sql } from '../database/database.service';
-import type { Columns } from './columns';
+import { type Columns, fixedColumns } from './columns';
 import { type Receipt, toMicroseconds } from './receipt';
 
 @Injectable()
@@ -37,26 +37,19 @@ export class RecordsRepository {
          RETURNING receipt
        )
        SELECT count(*), max(receipt) AS last FROM written`,
-      [
-        account,
-        first,
-        first + toMicroseconds(PURGE_AFTER_MS),
-        roundId,
-        ...sent.fixed,
-        ...sent.changing,
-      ]
+      [account, first, first + toMicroseconds(PURGE_AFTER_MS), roundId, ...sent]
     );
     return written;
   }
 
   /** The ids of the records whose kind or parent differs from the stored row's. */
-  async findMisfits(sql: Sql, account: string, sent: Columns) {
+  async findMisfits(sql: Sql, account: string, records: SyncRecord[]) {
     const rows = await sql<{ id: string }>(
       `SELECT DISTINCT id
        FROM unnest($2::text[], $3::text[], $4::text[]) AS sent (id, kind, parent_id)
        WHERE (SELECT (held.kind, held.parent_id) IS DISTINCT FROM (sent.kind, sent.parent_id)
               FROM records AS held WHERE held.account = $1 AND held.id = sent.id)`,
-      [account, ...sent.fixed]
+      [account, ...fixedColumns(records)]
     );
     return rows.map(({ id }) => id);
   }

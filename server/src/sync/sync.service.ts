@@ -31,7 +31,7 @@ export class SyncService {
       if (last !== null) await this.accounts.advance(sql, account, last);
 
       const misfits =
-        count < valid.length ? await this.records.findMisfits(sql, account, toColumns(valid)) : [];
+        count < valid.length ? await this.records.findMisfits(sql, account, valid) : [];
       return { rejected: [...invalid, ...misfits.map((id) => ({ id, reason: MISFIT }))] };
     });
   }

@@ -9,9 +9,6 @@ import { AMONG_VERSIONS, type RecordVersion, versionsOf } from './idList';
 const TURNS = { ink: 1, deletedPages: 2, deletedNotes: 3 };
 const ROWS_AT_ONCE = 1000;
 
-/** After this many, a long upload stops to hear from the other tablets. */
-export const BATCHES_IN_A_ROUND = 10;
-
 /** The first unsent records that meet `condition` and fit in one push; never fewer than one. */
 const unsentWhere = (condition: string) => `SELECT place, pushTurn, ${RECORD_COLUMNS} FROM (
     SELECT place, row_number() OVER queue AS number, total(bytes) OVER queue AS bytesSoFar
@@ -57,14 +54,11 @@ const batchAfter = async (sql: Sql, previous: Queued[], limit: number) =>
 
 /** Gives the next round's batches, one a call, and then an empty one. No record comes twice. */
 export function readRound(database: Database, limit: number): () => Promise<SyncRecord[]> {
-  let batch: Queued[] = [];
-  let batchesRead = 0;
+  let batch: Queued[] | undefined;
   return async () => {
-    if (batchesRead === BATCHES_IN_A_ROUND) return [];
-    batch = await (batchesRead === 0
-      ? database.transaction((sql) => firstBatch(sql, limit))
-      : batchAfter(database, batch, limit));
-    batchesRead += 1;
+    batch = await (batch
+      ? batchAfter(database, batch, limit)
+      : database.transaction((sql) => firstBatch(sql, limit)));
     return batch.map(({ place, pushTurn, ...record }) => record);
   };
 }

@@ -6,6 +6,9 @@ import type { Push, SyncServer } from './SyncServer';
 /** One crosses the network while the server stores the other. */
 const PUSHES_AT_ONCE = 2;
 
+/** After this many, a long upload stops to hear from the other tablets. */
+const BATCHES_IN_A_ROUND = 10;
+
 /** For a call that is awaited later, or never if something else fails first. */
 function inBackground<Reply>(call: Promise<Reply>) {
   call.catch(() => {});
@@ -29,7 +32,7 @@ export async function pullPages(
   }
 }
 
-/** Pushes until `readBatch` gives an empty batch. Any of them may arrive without the rest. */
+/** Pushes one round, which an empty batch ends early. Any batch may arrive without the rest. */
 export async function pushBatches(
   server: SyncServer,
   heading: Omit<Push, 'records'>,
@@ -41,9 +44,9 @@ export async function pushBatches(
   async function finish(count: number) {
     for (const { records, reply } of underWay.splice(0, count)) onSent(records, await reply);
   }
-  for (;;) {
+  for (let sent = 0; ; sent++) {
     await pace();
-    const records = await readBatch();
+    const records = sent < BATCHES_IN_A_ROUND ? await readBatch() : [];
     if (records.length === 0) return finish(underWay.length);
     if (underWay.length === PUSHES_AT_ONCE) await finish(1).then(pace);
     underWay.push({ records, reply: inBackground(server.push({ ...heading, records })) });
